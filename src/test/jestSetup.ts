@@ -1,0 +1,6 @@
+import { jest } from '@jest/globals'
+import 'react-native-gesture-handler/jestSetup'
+
+jest.mock('react-native-keyboard-controller', () =>
+    jest.requireActual('react-native-keyboard-controller/jest'),
+)

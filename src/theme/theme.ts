@@ -1,0 +1,37 @@
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper'
+import 'styled-components/native'
+
+import { darkColors, lightColors, type ThemeColors } from './colors'
+
+const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 }
+const radius = { chip: 8, card: 16, clockCard: 24 }
+
+export const MIN_TOUCH_SIZE = 48
+
+export type Spacing = keyof typeof spacing
+
+export interface AppTheme extends MD3Theme {
+    colors: ThemeColors
+    spacing: typeof spacing
+    radius: typeof radius
+}
+
+declare module 'styled-components/native' {
+    interface DefaultTheme extends AppTheme {
+        colors: ThemeColors
+    }
+}
+
+export const lightTheme: AppTheme = {
+    ...MD3LightTheme,
+    colors: lightColors,
+    spacing,
+    radius,
+}
+
+export const darkTheme: AppTheme = {
+    ...MD3DarkTheme,
+    colors: darkColors,
+    spacing,
+    radius,
+}
