@@ -1,0 +1,5 @@
+export type HapticKind = 'success' | 'warning' | 'selection'
+
+export interface HapticsAdapter {
+    readonly play: (kind: HapticKind) => void
+}

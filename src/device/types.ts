@@ -1,0 +1,22 @@
+export type Unsubscribe = () => void
+
+/** `undetermined`: the system prompt can be shown. `denied`: only the system settings can grant it. */
+export type PermissionStatus = 'granted' | 'undetermined' | 'denied'
+
+export interface Coordinates {
+    readonly lat: number
+    readonly lng: number
+}
+
+/** An image in the cache directory, which the operating system can purge. */
+export interface TemporaryImage {
+    readonly uri: string
+    readonly width: number
+    readonly height: number
+}
+
+export interface StoredFile {
+    /** Relative to the document directory, whose absolute path changes on an iOS app update. */
+    readonly path: string
+    readonly mimeType: string
+}
