@@ -1,0 +1,54 @@
+// Starts the API server, the worker, Metro for the development build, and the browser preview.
+import {
+    buildServerCommands,
+    prepareDatabase,
+    requireServerPackages,
+    runCommands,
+} from './processes.mjs'
+
+const {
+    DEV_HOST,
+    SERVER_PORT = '8000',
+    METRO_PORT = '8081',
+    PREVIEW_PORT = '8082',
+} = process.env
+
+const host = DEV_HOST || '127.0.0.1'
+const apiBaseUrl = `http://${host}:${SERVER_PORT}`
+
+const expoEnv = {
+    API_BASE_URL: apiBaseUrl,
+    EXPO_PUBLIC_API_BASE_URL: apiBaseUrl,
+    BROWSER: 'none',
+    // These three stop Expo's requests to the internet, including a DevTools download.
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+}
+
+requireServerPackages()
+prepareDatabase()
+
+console.log(`
+Shiftpin is starting. Press Ctrl-C to stop it.
+
+    Browser preview     http://localhost:${PREVIEW_PORT}
+    API server          ${apiBaseUrl}
+    Metro, for a phone  http://${host}:${METRO_PORT}
+`)
+
+await runCommands([
+    ...buildServerCommands({
+        uvicornArguments: `--host ${host} --port ${SERVER_PORT} --reload`,
+    }),
+    {
+        name: 'metro',
+        command: `expo start --dev-client --port ${METRO_PORT} --host ${DEV_HOST ? 'lan' : 'localhost'}`,
+        env: { ...expoEnv, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+    },
+    {
+        name: 'preview',
+        command: `expo start dev --web --port ${PREVIEW_PORT} --host localhost`,
+        env: expoEnv,
+    },
+])
