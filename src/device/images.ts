@@ -1,8 +1,8 @@
 import type { TemporaryImage } from './types'
 
 export interface ResizeOptions {
-    readonly width: number
-    readonly height: number
+    /** Limits the longer edge. The aspect ratio is kept, and a smaller image is not enlarged. */
+    readonly maxEdgePx: number
     /** JPEG quality from 0 to 1. */
     readonly quality: number
 }

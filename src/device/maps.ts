@@ -1,15 +1,9 @@
 import type { ComponentType, ReactNode } from 'react'
 
-import type { Coordinates } from './types'
+import type { Coordinates, Geofence } from '../utils/geofence'
+import type { MapRegion } from '../utils/mapRegion'
 
-/** The centre of the visible area and its minimum span in degrees. */
-export interface MapRegion extends Coordinates {
-    readonly latDelta: number
-    readonly lngDelta: number
-}
-
-export interface MapCircle extends Coordinates {
-    readonly radius_m: number
+export interface MapCircle extends Geofence {
     readonly strokeColor: string
     readonly fillColor: string
 }

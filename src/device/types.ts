@@ -1,12 +1,9 @@
+export type { Coordinates } from '../utils/geofence'
+
 export type Unsubscribe = () => void
 
 /** `undetermined`: the system prompt can be shown. `denied`: only the system settings can grant it. */
 export type PermissionStatus = 'granted' | 'undetermined' | 'denied'
-
-export interface Coordinates {
-    readonly lat: number
-    readonly lng: number
-}
 
 /** An image in the cache directory, which the operating system can purge. */
 export interface TemporaryImage {
