@@ -1,0 +1,24 @@
+from typing import Any
+
+from django.db.models import QuerySet
+from django.utils.translation import gettext_lazy as _
+
+from shiftpin.companies.fields import CompanyRelatedField
+from shiftpin.companies.users import get_request_user
+from shiftpin.media.models import MediaFile
+
+
+class OwnMediaField(CompanyRelatedField[MediaFile]):
+    """The id of a file that the caller uploaded."""
+
+    default_error_messages = {"does_not_exist": _("This file can't be found. Add it again.")}
+
+    def __init__(self, *, images_only: bool = False, **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        self.images_only = images_only
+        if images_only:
+            self.error_messages["does_not_exist"] = _("This photo can't be found. Add it again.")
+
+    def get_queryset(self) -> QuerySet[MediaFile]:
+        uploads = MediaFile.objects.filter(uploader=get_request_user(self.context["request"]))
+        return uploads.filter(content_type__startswith="image/") if self.images_only else uploads
