@@ -8,6 +8,9 @@ const radius = { chip: 8, card: 16, clockCard: 24 }
 
 export const MIN_TOUCH_SIZE = 48
 
+/** Lets the last row scroll clear of a floating button and the system's home bar. */
+export const SCROLL_END_PADDING = 120
+
 export type Spacing = keyof typeof spacing
 
 export interface AppTheme extends MD3Theme {

@@ -1,3 +1,37 @@
 import type { Translations } from '../en'
 
-export const navigation: Translations['navigation'] = {}
+export const navigation: Translations['navigation'] = {
+    openMenu: 'Abrir menú',
+    closeMenu: 'Cerrar menú',
+    home: 'Inicio',
+    dashboard: 'Panel',
+    schedule: 'Turnos',
+    timesheet: 'Horas',
+    tasks: 'Tareas',
+    feed: 'Tablón',
+    myClock: 'Mi fichaje',
+    alerts: 'Alertas',
+    dailyReports: 'Informes diarios',
+    incidents: 'Incidentes',
+    siteDocuments: 'Documentos',
+    leave: 'Ausencias',
+    team: 'Equipo',
+    employees: 'Empleados',
+    sites: 'Sitios y trabajos',
+    forms: 'Formularios',
+    company: 'Empresa',
+    profile: 'Perfil',
+    settings: 'Ajustes',
+    licences: 'Licencias',
+    privacy: 'Privacidad',
+    notFound: {
+        title: 'No encontrado',
+        heading: 'Esta página no existe',
+        description: 'Puede que el enlace haya caducado.',
+        action: 'Ir a Inicio',
+    },
+    crash: {
+        title: 'Esta pantalla dejó de funcionar',
+        description: 'Todo lo guardado en este teléfono está a salvo.',
+    },
+}

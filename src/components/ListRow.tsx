@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react'
+import type { AccessibilityProps } from 'react-native'
+import { Text, TouchableRipple } from 'react-native-paper'
+import { styled } from 'styled-components/native'
+
+import type { Tone } from '../theme/tones'
+import { Icon } from './Icon'
+import { Fill, Row } from './layout'
+import { SecondaryText } from './typography'
+
+interface ListRowProps extends Pick<
+    AccessibilityProps,
+    'role' | 'aria-checked' | 'aria-label'
+> {
+    readonly title: string
+    readonly description?: string
+    readonly descriptionTone?: Tone
+    readonly leading?: ReactNode
+    /** Defaults to a chevron on a pressable row; pass null for none. */
+    readonly trailing?: ReactNode
+    /** A separate control, outside the row's own touch target. */
+    readonly action?: ReactNode
+    /** Shown below the description. */
+    readonly children?: ReactNode
+    readonly onPress?: () => void
+}
+
+export function ListRow({
+    title,
+    description,
+    descriptionTone,
+    leading,
+    trailing,
+    action,
+    children,
+    onPress,
+    ...accessibilityProps
+}: ListRowProps) {
+    const hasChevron =
+        onPress !== undefined && trailing === undefined && !action
+    const content = (
+        <Content $gap="md">
+            {leading}
+            <Fill>
+                <Text variant="bodyLarge" numberOfLines={3}>
+                    {title}
+                </Text>
+                {description ? (
+                    <SecondaryText variant="bodyMedium" $tone={descriptionTone}>
+                        {description}
+                    </SecondaryText>
+                ) : null}
+                {children ? <Details>{children}</Details> : null}
+            </Fill>
+            {trailing ? <Trailing>{trailing}</Trailing> : null}
+            {hasChevron && <Icon source="chevron-right" />}
+        </Content>
+    )
+
+    return (
+        <Container>
+            {onPress ? (
+                <Touchable
+                    role="button"
+                    onPress={onPress}
+                    {...accessibilityProps}
+                >
+                    {content}
+                </Touchable>
+            ) : (
+                <Fill>{content}</Fill>
+            )}
+            {action}
+        </Container>
+    )
+}
+
+const Container = styled.View`
+    flex-direction: row;
+    align-items: center;
+`
+
+const Touchable = styled(TouchableRipple)`
+    flex: 1;
+`
+
+const Content = styled(Row)`
+    min-height: 56px;
+    padding: ${({ theme }) => theme.spacing.sm}px
+        ${({ theme }) => theme.spacing.lg}px;
+`
+
+const Details = styled.View`
+    gap: ${({ theme }) => theme.spacing.xs}px;
+    margin: ${({ theme }) => theme.spacing.xs}px 0px;
+`
+
+const Trailing = styled.View`
+    align-items: flex-end;
+    gap: ${({ theme }) => theme.spacing.xs}px;
+    max-width: 45%;
+`

@@ -1,0 +1,32 @@
+import { styled } from 'styled-components/native'
+
+import type { Spacing } from '../theme/theme'
+
+interface GapProps {
+    readonly $gap?: Spacing
+}
+
+export const Column = styled.View<GapProps>`
+    gap: ${({ theme, $gap = 'md' }) => theme.spacing[$gap]}px;
+`
+
+export const Row = styled.View<GapProps>`
+    flex-direction: row;
+    align-items: center;
+    gap: ${({ theme, $gap = 'sm' }) => theme.spacing[$gap]}px;
+`
+
+export const WrappingRow = styled(Row)`
+    flex-wrap: wrap;
+`
+
+export const Fill = styled.View`
+    flex: 1;
+`
+
+/** Controls that stay fixed between a screen's header and its scrolling content. */
+export const Toolbar = styled(Column)`
+    gap: ${({ theme }) => theme.spacing.sm}px;
+    padding: 0px ${({ theme }) => theme.spacing.lg}px
+        ${({ theme }) => theme.spacing.sm}px;
+`

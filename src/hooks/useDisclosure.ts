@@ -1,0 +1,12 @@
+import { useState } from 'react'
+
+/** The open state of a sheet, menu or picker. */
+export function useDisclosure() {
+    const [isOpen, setIsOpen] = useState(false)
+
+    return {
+        isOpen,
+        open: () => setIsOpen(true),
+        close: () => setIsOpen(false),
+    }
+}

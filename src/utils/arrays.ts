@@ -1,0 +1,9 @@
+/** Removes `value` if `values` contains it, and appends it otherwise. */
+export function toggleValue<Value>(
+    values: readonly Value[],
+    value: Value,
+): Value[] {
+    return values.includes(value)
+        ? values.filter((other) => other !== value)
+        : [...values, value]
+}
