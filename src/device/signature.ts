@@ -1,5 +1,7 @@
 import type { ComponentType, Ref } from 'react'
 
+export const INK_COLOR = '#101C2E'
+
 export interface SignaturePadHandle {
     /** Resolves with a base64 PNG without a data URI prefix, or null if nothing is drawn. */
     readonly readPngBase64: () => Promise<string | null>
