@@ -94,6 +94,116 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /forms:
+    get:
+      operationId: listForms
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      tags:
+      - forms
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFormList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createForm
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      tags:
+      - forms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FormRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Form'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /forms/{id}:
+    get:
+      operationId: getForm
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - forms
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Form'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateForm
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - forms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFormRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Form'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /health:
     get:
       operationId: getHealth
@@ -103,6 +213,241 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /job-tasks:
+    get:
+      operationId: listJobTasks
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - job-tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedJobTaskList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createJobTask
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      tags:
+      - job-tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobTaskRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobTask'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /job-tasks/{id}:
+    get:
+      operationId: getJobTask
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - job-tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobTask'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateJobTask
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - job-tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedJobTaskRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobTask'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /jobs:
+    get:
+      operationId: listJobs
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - jobs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedJobList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createJob
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /jobs/{id}:
+    get:
+      operationId: getJob
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - jobs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateJob
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedJobRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
   /me:
@@ -193,6 +538,116 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /sites:
+    get:
+      operationId: listSites
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSiteList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createSite
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SiteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /sites/{id}:
+    get:
+      operationId: getSite
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateSite
+      description: 'Queued clock events may refer to these records, so `active: false`
+        replaces deletion.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSiteRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
     Company:
@@ -263,6 +718,197 @@ components:
       - notifications_enabled
       - reminder_keys
       - token
+    Form:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        active:
+          type: boolean
+        version_id:
+          type: string
+          format: uuid
+        site_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/FormField'
+          maxItems: 50
+      required:
+      - active
+      - fields
+      - id
+      - name
+      - site_ids
+      - version_id
+    FormField:
+      type: object
+      properties:
+        key:
+          type: string
+          maxLength: 64
+          pattern: ^[-a-zA-Z0-9_]+$
+        label:
+          type: string
+          maxLength: 200
+        type:
+          enum:
+          - text
+          - number
+          - yes_no
+          - choice
+          - photo
+          type: string
+        required:
+          type: boolean
+          default: false
+        choices:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+          maxItems: 50
+      required:
+      - choices
+      - key
+      - label
+      - required
+      - type
+    FormFieldRequest:
+      type: object
+      properties:
+        key:
+          type: string
+          minLength: 1
+          maxLength: 64
+          pattern: ^[-a-zA-Z0-9_]+$
+        label:
+          type: string
+          minLength: 1
+          maxLength: 200
+        type:
+          enum:
+          - text
+          - number
+          - yes_no
+          - choice
+          - photo
+          type: string
+        required:
+          type: boolean
+          default: false
+        choices:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 200
+          maxItems: 50
+      required:
+      - key
+      - label
+      - type
+    FormRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        active:
+          type: boolean
+        site_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/FormFieldRequest'
+          maxItems: 50
+      required:
+      - fields
+      - name
+    Job:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        site_name:
+          type: string
+        name:
+          type: string
+          maxLength: 200
+        active:
+          type: boolean
+      required:
+      - active
+      - id
+      - name
+      - site_id
+      - site_name
+    JobRequest:
+      type: object
+      properties:
+        site_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        active:
+          type: boolean
+      required:
+      - name
+      - site_id
+    JobTask:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        job_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        active:
+          type: boolean
+      required:
+      - active
+      - id
+      - job_id
+      - name
+    JobTaskRequest:
+      type: object
+      properties:
+        job_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        active:
+          type: boolean
+      required:
+      - job_id
+      - name
     MediaFile:
       type: object
       properties:
@@ -295,6 +941,62 @@ components:
       required:
       - file
       - id
+    PaginatedFormList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Form'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedJobList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Job'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedJobTaskList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobTask'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedSiteList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Site'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PatchedCompanyRequest:
       type: object
       properties:
@@ -317,6 +1019,49 @@ components:
           minimum: 0
         always_send_shift_reminders:
           type: boolean
+    PatchedFormRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        active:
+          type: boolean
+        site_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/FormFieldRequest'
+          maxItems: 50
+    PatchedJobRequest:
+      type: object
+      properties:
+        site_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        active:
+          type: boolean
+    PatchedJobTaskRequest:
+      type: object
+      properties:
+        job_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        active:
+          type: boolean
     PatchedProfileRequest:
       type: object
       properties:
@@ -329,6 +1074,38 @@ components:
           - en
           - es
           type: string
+    PatchedSiteRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radius_m:
+          type: integer
+          maximum: 2000
+          minimum: 25
+        form_id:
+          type: string
+          format: uuid
+          nullable: true
+        manager_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        active:
+          type: boolean
     Profile:
       type: object
       properties:
@@ -416,6 +1193,86 @@ components:
       required:
       - email
       - password
+    Site:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radius_m:
+          type: integer
+          maximum: 2000
+          minimum: 25
+        form_id:
+          type: string
+          format: uuid
+          nullable: true
+        manager_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        active:
+          type: boolean
+      required:
+      - active
+      - form_id
+      - id
+      - lat
+      - lng
+      - manager_ids
+      - name
+      - radius_m
+    SiteRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radius_m:
+          type: integer
+          maximum: 2000
+          minimum: 25
+        form_id:
+          type: string
+          format: uuid
+          nullable: true
+        manager_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        active:
+          type: boolean
+      required:
+      - lat
+      - lng
+      - name
+      - radius_m
     ErrorResponse:
       type: object
       required:
