@@ -8,10 +8,11 @@ import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHandler, Keyboard } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
-import { IconButton, Portal, Text } from 'react-native-paper'
+import { Portal, Text } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { styled, useTheme } from 'styled-components/native'
 
+import { IconButton } from './IconButton'
 import { Column, Fill, Row } from './layout'
 import { SecondaryText } from './typography'
 
@@ -79,7 +80,7 @@ export function SheetHeader({
             </Fill>
             <IconButton
                 icon="close"
-                accessibilityLabel={t('common.close')}
+                label={t('common.close')}
                 onPress={onClose}
             />
         </Header>

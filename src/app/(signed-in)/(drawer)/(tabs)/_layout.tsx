@@ -1,0 +1,18 @@
+import { Tabs } from 'expo-router/js-tabs'
+
+import { TabBar } from '../../../../components/navigation/TabBar'
+
+export default function TabsLayout() {
+    return (
+        <Tabs
+            tabBar={(props) => <TabBar {...props} />}
+            screenOptions={{ headerShown: false }}
+        >
+            <Tabs.Screen name="index" />
+            <Tabs.Screen name="schedule" />
+            <Tabs.Screen name="timesheet" />
+            <Tabs.Screen name="tasks" />
+            <Tabs.Screen name="feed" />
+        </Tabs>
+    )
+}

@@ -1,0 +1,27 @@
+import { Stack } from 'expo-router'
+
+import { useIsAdmin } from '../../hooks/useIsAdmin'
+import { useAppSelector } from '../../store/hooks'
+import { selectIsSignedIn } from '../../store/session'
+
+// A deep link opens above the tabs, so that going back leads to them.
+export const unstable_settings = { anchor: '(drawer)' }
+
+export default function SignedInLayout() {
+    const isSignedIn = useAppSelector(selectIsSignedIn)
+    const isAdmin = useIsAdmin()
+
+    // Every screen below requires a user, so none may render between sign-out and the redirect.
+    if (!isSignedIn) {
+        return null
+    }
+
+    return (
+        <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(drawer)" />
+            <Stack.Protected guard={isAdmin}>
+                <Stack.Screen name="(admin)" />
+            </Stack.Protected>
+        </Stack>
+    )
+}

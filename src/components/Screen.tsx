@@ -1,0 +1,124 @@
+import { useNavigation } from 'expo-router'
+import { DrawerActions } from 'expo-router/react-navigation'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
+import { Appbar, FAB } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { styled } from 'styled-components/native'
+
+import type { ButtonAction } from './Button'
+import { IconButton } from './IconButton'
+import { Column, Fill } from './layout'
+import { goBack } from './navigation/goBack'
+
+interface ScreenProps {
+    readonly title: string
+    /** IconButton elements. */
+    readonly actions?: ReactNode
+    /** The main buttons, fixed at the bottom and above the keyboard. */
+    readonly footer?: ReactNode
+    readonly fab?: Required<ButtonAction>
+    readonly children: ReactNode
+}
+
+interface ScreenFrameProps extends ScreenProps {
+    readonly navigationButton: ReactNode
+    readonly bottomInset: number
+}
+
+function ScreenFrame({
+    title,
+    navigationButton,
+    actions,
+    footer,
+    fab,
+    bottomInset,
+    children,
+}: ScreenFrameProps) {
+    return (
+        <Container>
+            <Appbar.Header mode="small">
+                {navigationButton}
+                <Appbar.Content title={title} />
+                {actions}
+            </Appbar.Header>
+            <Fill>
+                {children}
+                {fab && (
+                    <FloatingButton
+                        {...fab}
+                        style={{ marginBottom: footer ? 0 : bottomInset }}
+                    />
+                )}
+            </Fill>
+            {footer ? (
+                <KeyboardStickyView offset={{ opened: bottomInset }}>
+                    <Footer $gap="sm" $bottomInset={bottomInset}>
+                        {footer}
+                    </Footer>
+                </KeyboardStickyView>
+            ) : null}
+        </Container>
+    )
+}
+
+/** A pushed screen. Its body does not scroll: use ScrollContent or CardList inside it. */
+export function Screen(props: ScreenProps) {
+    const { t } = useTranslation()
+    const insets = useSafeAreaInsets()
+
+    return (
+        <ScreenFrame
+            navigationButton={
+                <IconButton
+                    icon="arrow-left"
+                    label={t('common.back')}
+                    onPress={goBack}
+                />
+            }
+            bottomInset={insets.bottom}
+            {...props}
+        />
+    )
+}
+
+/** A bottom tab's screen, with the drawer button and the status buttons in its header. */
+export function TabScreen({ actions, ...props }: ScreenProps) {
+    const { t } = useTranslation()
+    const navigation = useNavigation()
+
+    return (
+        <ScreenFrame
+            navigationButton={
+                <IconButton
+                    icon="menu"
+                    label={t('navigation.openMenu')}
+                    onPress={() =>
+                        navigation.dispatch(DrawerActions.openDrawer())
+                    }
+                />
+            }
+            actions={actions}
+            bottomInset={0}
+            {...props}
+        />
+    )
+}
+
+const Container = styled(Fill)`
+    background-color: ${({ theme }) => theme.colors.background};
+`
+
+const FloatingButton = styled(FAB)`
+    position: absolute;
+    right: ${({ theme }) => theme.spacing.lg}px;
+    bottom: ${({ theme }) => theme.spacing.lg}px;
+`
+
+const Footer = styled(Column)<{ readonly $bottomInset: number }>`
+    padding: ${({ theme }) => theme.spacing.md}px
+        ${({ theme }) => theme.spacing.lg}px;
+    padding-bottom: ${({ theme, $bottomInset }) => theme.spacing.md + $bottomInset}px;
+    background-color: ${({ theme }) => theme.colors.background};
+`

@@ -1,0 +1,89 @@
+import { usePreventRemove } from 'expo-router'
+import { useState, type ReactNode } from 'react'
+import {
+    useFormState,
+    type FieldValues,
+    type UseFormReturn,
+} from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { useConfirmation } from '../../context/ConfirmationProvider'
+import { goBack } from '../navigation/goBack'
+import { Screen } from '../Screen'
+import { ScrollContent } from '../ScrollContent'
+import { SubmitButton } from './SubmitButton'
+import { useFormSubmission } from './useFormSubmission'
+
+interface FormScreenProps<Values extends FieldValues, Result> {
+    readonly title: string
+    readonly form: UseFormReturn<Values>
+    readonly submitLabel?: string
+    readonly actions?: ReactNode
+    /** Set when the values are stored as a draft, so that leaving loses nothing. */
+    readonly hasDraft?: boolean
+    readonly children: ReactNode
+    /** A rejection is shown at its field, or above the submit button. */
+    readonly onSubmit: (values: Values) => Promise<Result>
+    /** Navigates away after a successful submission; the default goes back. */
+    readonly onSuccess?: (result: Result) => void
+}
+
+export function FormScreen<Values extends FieldValues, Result>({
+    title,
+    form,
+    submitLabel,
+    actions,
+    hasDraft = false,
+    children,
+    onSubmit,
+    onSuccess = goBack,
+}: FormScreenProps<Values, Result>) {
+    const { t } = useTranslation()
+    const requestConfirmation = useConfirmation()
+    const { isDirty } = useFormState({ control: form.control })
+    const [isLeaving, setIsLeaving] = useState(false)
+
+    const confirmDiscard = async (continueNavigation: () => void) => {
+        const isConfirmed = await requestConfirmation({
+            title: t('common.form.discardTitle'),
+            message: t('common.form.discardMessage'),
+            confirmLabel: t('common.discard'),
+            cancelLabel: t('common.form.keepEditing'),
+            isDestructive: true,
+        })
+        if (isConfirmed) {
+            setIsLeaving(true)
+            continueNavigation()
+        }
+    }
+
+    const disablePrevention = usePreventRemove(
+        isDirty && !hasDraft && !isLeaving,
+        ({ repeat }) => void confirmDiscard(repeat),
+    )
+
+    const submission = useFormSubmission(form, async (values) => {
+        if (isLeaving) {
+            return
+        }
+        const result = await onSubmit(values)
+        setIsLeaving(true)
+        disablePrevention()
+        onSuccess(result)
+    })
+
+    return (
+        <Screen
+            title={title}
+            actions={actions}
+            footer={
+                <SubmitButton
+                    label={submitLabel ?? t('common.save')}
+                    submission={submission}
+                />
+            }
+        >
+            <ScrollContent>{children}</ScrollContent>
+        </Screen>
+    )
+}
