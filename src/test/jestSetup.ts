@@ -1,6 +1,24 @@
-import { jest } from '@jest/globals'
+import { afterEach, jest } from '@jest/globals'
 import 'react-native-gesture-handler/jestSetup'
+
+import { runCleanups } from './cleanup'
 
 jest.mock('react-native-keyboard-controller', () =>
     jest.requireActual('react-native-keyboard-controller/jest'),
 )
+
+jest.mock(
+    'react-native-safe-area-context',
+    () =>
+        jest.requireActual<{ default: object }>(
+            'react-native-safe-area-context/jest/mock',
+        ).default,
+)
+
+jest.mock('expo-crypto', () => {
+    const crypto =
+        jest.requireActual<typeof import('node:crypto')>('node:crypto')
+    return { randomUUID: crypto.randomUUID, getRandomBytes: crypto.randomBytes }
+})
+
+afterEach(runCleanups)

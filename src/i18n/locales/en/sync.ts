@@ -1,1 +1,59 @@
-export const sync = {}
+export const sync = {
+    title: 'Saved on this phone',
+    view: 'View',
+    sendNow: 'Send now',
+    retry: 'Retry',
+    discard: 'Discard',
+    addByHand: 'Add hours by hand',
+    share: 'Share as text',
+    shareHeading: 'Not yet sent from Shiftpin: {{name}}, {{company}}',
+    finishedAt: 'Finished {{time}}',
+    status: {
+        synced: 'Everything is sent',
+        offline: 'No signal',
+        pending_one: '{{count}} item waiting to send',
+        pending_other: '{{count}} items waiting to send',
+        failed_one: '{{count}} item was not accepted',
+        failed_other: '{{count}} items were not accepted',
+    },
+    banner: {
+        offline: 'No signal. You can still clock in and out.',
+        offlineItems_one: 'No signal. {{count}} item saved on this phone.',
+        offlineItems_other: 'No signal. {{count}} items saved on this phone.',
+    },
+    sections: { failed: 'Not accepted', pending: 'Waiting to send' },
+    pendingHint:
+        'These are safe on this phone, and are sent by themselves when there is signal.',
+    unreadable_one:
+        '{{count}} saved item could not be read. It is still on this phone. Update the app, and tell your manager.',
+    unreadable_other:
+        '{{count}} saved items could not be read. They are still on this phone. Update the app, and tell your manager.',
+    empty: {
+        title: 'Everything is sent',
+        description:
+            'What you do without signal waits here, and is sent by itself when signal returns.',
+    },
+    discardDialog: {
+        title: 'Discard this item?',
+        message:
+            '“{{title}}” will be deleted from this phone and never sent. This cannot be undone.',
+    },
+    items: {
+        in: 'Clocked in',
+        out: 'Clocked out',
+        breakStarted: 'Started a break',
+        breakEnded: 'Ended a break',
+        taskSwitched: 'Switched task',
+        location: 'Location check',
+        locations_one: '{{count}} location check',
+        locations_other: '{{count}} location checks',
+    },
+    errors: {
+        unreachable:
+            'Cannot reach the server. Check your signal and try again.',
+        server: 'The server has a problem. Try again in a moment.',
+        unexpected:
+            'Something went wrong. Check that your phone has free space, then try again.',
+        missingFile: 'Its photo or file is no longer on this phone.',
+    },
+}

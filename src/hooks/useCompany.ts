@@ -1,0 +1,6 @@
+import { useAppSelector } from '../store/hooks'
+import { selectCompany } from '../store/session'
+
+export function useCompany() {
+    return useAppSelector(selectCompany)
+}

@@ -1,0 +1,3 @@
+import type { SessionService } from './sessionService'
+
+export const reminderServices: readonly SessionService[] = []

@@ -1,0 +1,82 @@
+import { z } from 'zod'
+
+import { getErrorMessage, type ApiError } from '../../api/errors'
+import { uploadFile } from '../../api/media'
+import { sendRequest, type RequestContext } from '../../api/sendRequest'
+import { i18n } from '../../i18n/i18n'
+import {
+    QUEUE_ITEM_KINDS,
+    type QueueKindName,
+} from '../../store/syncQueue/kinds'
+import type { QueueFile, QueueItem } from '../../store/syncQueue/queueItem'
+
+export type SendOutcome =
+    | { readonly type: 'accepted' }
+    | { readonly type: 'retryLater' }
+    | { readonly type: 'refused'; readonly errorMessage: string }
+
+// A 401 also ends the session, which pauses the queue until its owner signs in again.
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429]
+
+const recordSchema = z.object({ id: z.string() })
+
+function hasSameId(body: unknown, { id }: { readonly id: string }): boolean {
+    return recordSchema.safeParse(body).data?.id === id
+}
+
+function classifyError(error: ApiError): SendOutcome {
+    const { status } = error
+    if (
+        status === null ||
+        status >= 500 ||
+        RETRYABLE_CLIENT_STATUSES.includes(status)
+    ) {
+        return { type: 'retryLater' }
+    }
+    return { type: 'refused', errorMessage: getErrorMessage(error) }
+}
+
+export async function sendFile(
+    file: QueueFile,
+    context: RequestContext,
+): Promise<SendOutcome> {
+    // Android reports a missing file as a lost connection, which would block the queue forever.
+    if (!context.device.files.exists(file.path)) {
+        return {
+            type: 'refused',
+            errorMessage: i18n.t('sync.errors.missingFile'),
+        }
+    }
+    const { data, error } = await uploadFile(file, context)
+    if (error) {
+        return classifyError(error)
+    }
+    return { type: hasSameId(data, file) ? 'accepted' : 'retryLater' }
+}
+
+/** Sends items of one kind in one request. Their files must have been uploaded. */
+export async function sendBatch<Name extends QueueKindName>(
+    kindName: Name,
+    items: readonly QueueItem<Name>[],
+    context: RequestContext,
+): Promise<SendOutcome> {
+    const {
+        path,
+        buildBody,
+        isExpectedResponse = hasSameId,
+    } = QUEUE_ITEM_KINDS[kindName]
+    const payloads = items.map((item) => item.payload)
+    const body = buildBody ? buildBody(payloads) : payloads[0]
+
+    const { data, error } = await sendRequest(
+        { url: path, method: 'POST', body },
+        context,
+    )
+    if (error) {
+        return classifyError(error)
+    }
+    const isConfirmed = payloads.every((payload) =>
+        isExpectedResponse(data, payload),
+    )
+    return { type: isConfirmed ? 'accepted' : 'retryLater' }
+}

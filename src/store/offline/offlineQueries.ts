@@ -1,0 +1,12 @@
+import { checklistOfflineQueries } from './checklists'
+import { clockingOfflineQueries } from './clocking'
+import { documentOfflineQueries } from './documents'
+import { feedOfflineQueries } from './feed'
+
+/** In order of priority: the last queries are the first to be left out of a full cache. */
+export const OFFLINE_QUERIES = [
+    ...clockingOfflineQueries,
+    ...checklistOfflineQueries,
+    ...feedOfflineQueries,
+    ...documentOfflineQueries,
+]

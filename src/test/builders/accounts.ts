@@ -1,0 +1,41 @@
+import type { Company, Profile } from '../../api/generated'
+
+export function buildCompany(overrides: Partial<Company> = {}): Company {
+    return {
+        id: 'company-1',
+        name: 'Northside Builders',
+        timezone: 'Europe/London',
+        first_weekday: 0,
+        late_grace_min: 5,
+        always_send_shift_reminders: false,
+        ...overrides,
+    }
+}
+
+export function buildUser(overrides: Partial<Profile> = {}): Profile {
+    return {
+        id: 'user-1',
+        role: 'employee',
+        name: 'Dan Okafor',
+        email: 'dan@example.com',
+        mobile: '',
+        employee_number: '',
+        is_subcontractor: false,
+        subcontractor_company: '',
+        active: true,
+        company_id: 'company-1',
+        photo_id: null,
+        language: 'en',
+        ...overrides,
+    }
+}
+
+export function buildAdmin(overrides: Partial<Profile> = {}): Profile {
+    return buildUser({
+        id: 'admin-1',
+        role: 'admin',
+        name: 'Ana Reyes',
+        email: 'ana@example.com',
+        ...overrides,
+    })
+}
