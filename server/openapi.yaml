@@ -35,6 +35,64 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /auth/password-change:
+    post:
+      operationId: changePassword
+      description: Change the caller's password. The returned token replaces the revoked
+        one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Token'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      description: Email a code. The response is the same whether or not the address
+        has an account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetConfirmationRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /company:
     get:
       operationId: getCompany
@@ -91,6 +149,149 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /employees:
+    get:
+      operationId: listEmployees
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: is_subcontractor
+        schema:
+          type: boolean
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: role
+        schema:
+          type: string
+          enum:
+          - admin
+          - employee
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - employees
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEmployeeList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createEmployee
+      tags:
+      - employees
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmployeeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /employees/{id}:
+    get:
+      operationId: getEmployee
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - employees
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateEmployee
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - employees
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEmployeeRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /employees/import:
+    post:
+      operationId: importEmployees
+      description: |-
+        Add or update employees from a CSV file, matched by email address.
+
+        A dry run lists invalid rows in `errors`. Otherwise they cause a 400, and nothing is stored.
+      tags:
+      - employees
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/EmployeeImportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmployeeImportResult'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -450,6 +651,144 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /licences:
+    get:
+      operationId: listLicences
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: expires_before
+        schema:
+          type: string
+          format: date
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - expired
+          - expiring
+          - valid
+      - in: query
+        name: user_active
+        schema:
+          type: boolean
+      - in: query
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - licences
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLicenceList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createLicence
+      tags:
+      - licences
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LicenceRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Licence'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /licences/{id}:
+    get:
+      operationId: getLicence
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - licences
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Licence'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateLicence
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - licences
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLicenceRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Licence'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteLicence
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - licences
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /me:
     get:
       operationId: getMe
@@ -475,6 +814,86 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/PatchedProfileRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/email-change:
+    post:
+      operationId: requestEmailChange
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailChangeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/email-change/confirm:
+    post:
+      operationId: confirmEmailChange
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/mobile-change:
+    post:
+      operationId: requestMobileChange
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MobileChangeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/mobile-change/confirm:
+    post:
+      operationId: confirmMobileChange
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequest'
+        required: true
       security:
       - tokenAuth: []
       responses:
@@ -648,8 +1067,34 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /timezones:
+    get:
+      operationId: listTimezones
+      description: List the IANA time zones to offer; Hermes has no Intl.supportedValuesOf.
+      tags:
+      - timezones
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimezoneList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
+    CodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
     Company:
       type: object
       properties:
@@ -673,10 +1118,16 @@ components:
           minimum: 0
         always_send_shift_reminders:
           type: boolean
+        is_email_configured:
+          type: boolean
+        is_sms_configured:
+          type: boolean
       required:
       - always_send_shift_reminders
       - first_weekday
       - id
+      - is_email_configured
+      - is_sms_configured
       - late_grace_min
       - name
       - timezone
@@ -718,6 +1169,149 @@ components:
       - notifications_enabled
       - reminder_keys
       - token
+    EmailChangeRequest:
+      type: object
+      properties:
+        current_password:
+          type: string
+          minLength: 1
+          maxLength: 1024
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - current_password
+      - email
+    Employee:
+      type: object
+      description: Contact details are null, except for the person and admins.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        role:
+          enum:
+          - admin
+          - employee
+          type: string
+        photo_id:
+          type: string
+          format: uuid
+          nullable: true
+        is_subcontractor:
+          type: boolean
+        subcontractor_company:
+          type: string
+          maxLength: 200
+        active:
+          type: boolean
+        email:
+          type: string
+          format: email
+          nullable: true
+        mobile:
+          type: string
+          nullable: true
+        employee_number:
+          type: string
+          nullable: true
+        last_synced_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - active
+      - email
+      - employee_number
+      - id
+      - is_subcontractor
+      - last_synced_at
+      - mobile
+      - name
+      - photo_id
+      - role
+      - subcontractor_company
+    EmployeeImportRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        dry_run:
+          type: boolean
+          default: false
+      required:
+      - file
+    EmployeeImportResult:
+      type: object
+      properties:
+        created_count:
+          type: integer
+        updated_count:
+          type: integer
+        unchanged_count:
+          type: integer
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+        ignored_columns:
+          type: array
+          items:
+            type: string
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRowError'
+      required:
+      - created_count
+      - errors
+      - ignored_columns
+      - rows
+      - unchanged_count
+      - updated_count
+    EmployeeRequest:
+      type: object
+      description: A new employee without `password` is emailed how to set one.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        role:
+          enum:
+          - admin
+          - employee
+          type: string
+        mobile:
+          type: string
+        password:
+          type: string
+          minLength: 1
+          maxLength: 1024
+        employee_number:
+          type: string
+          maxLength: 50
+        is_subcontractor:
+          type: boolean
+        subcontractor_company:
+          type: string
+          maxLength: 200
+        active:
+          type: boolean
+      required:
+      - email
+      - name
     Form:
       type: object
       properties:
@@ -838,6 +1432,69 @@ components:
       required:
       - fields
       - name
+    ImportRow:
+      type: object
+      properties:
+        row_number:
+          type: integer
+        action:
+          enum:
+          - create
+          - update
+          - unchanged
+          type: string
+        name:
+          type: string
+        email:
+          type: string
+          format: email
+        is_admin:
+          type: boolean
+        active:
+          type: boolean
+        changed_fields:
+          type: array
+          items:
+            enum:
+            - name
+            - email
+            - mobile
+            - role
+            - employee_number
+            - is_subcontractor
+            - subcontractor_company
+            type: string
+      required:
+      - action
+      - active
+      - changed_fields
+      - email
+      - is_admin
+      - name
+      - row_number
+    ImportRowError:
+      type: object
+      properties:
+        row_number:
+          type: integer
+        attr:
+          enum:
+          - name
+          - email
+          - mobile
+          - role
+          - employee_number
+          - is_subcontractor
+          - subcontractor_company
+          - null
+          type: string
+          nullable: true
+        detail:
+          type: string
+      required:
+      - attr
+      - detail
+      - row_number
     Job:
       type: object
       properties:
@@ -909,6 +1566,75 @@ components:
       required:
       - job_id
       - name
+    Licence:
+      type: object
+      description: The scan is null, except for the holder and admins.
+      properties:
+        id:
+          type: string
+          format: uuid
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        title:
+          type: string
+          maxLength: 200
+        number:
+          type: string
+          maxLength: 100
+        expires_on:
+          type: string
+          format: date
+        status:
+          enum:
+          - valid
+          - expiring
+          - expired
+          type: string
+        scan_id:
+          type: string
+          format: uuid
+          nullable: true
+        scan_content_type:
+          type: string
+          nullable: true
+      required:
+      - expires_on
+      - id
+      - number
+      - scan_content_type
+      - scan_id
+      - status
+      - title
+      - user_id
+      - user_name
+    LicenceRequest:
+      type: object
+      description: The scan is null, except for the holder and admins.
+      properties:
+        user_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        number:
+          type: string
+          maxLength: 100
+        expires_on:
+          type: string
+          format: date
+        scan_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - expires_on
+      - title
+      - user_id
     MediaFile:
       type: object
       properties:
@@ -941,6 +1667,28 @@ components:
       required:
       - file
       - id
+    MobileChangeRequest:
+      type: object
+      properties:
+        mobile:
+          type: string
+          minLength: 1
+      required:
+      - mobile
+    PaginatedEmployeeList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Employee'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedFormList:
       type: object
       required:
@@ -983,6 +1731,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedLicenceList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Licence'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedSiteList:
       type: object
       required:
@@ -997,6 +1759,50 @@ components:
           type: string
           format: uri
           nullable: true
+    PasswordChangeRequest:
+      type: object
+      properties:
+        current_password:
+          type: string
+          minLength: 1
+          maxLength: 1024
+        new_password:
+          type: string
+          minLength: 1
+          maxLength: 1024
+      required:
+      - current_password
+      - new_password
+    PasswordResetConfirmationRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+        password:
+          type: string
+          minLength: 1
+          maxLength: 1024
+      required:
+      - code
+      - email
+      - password
+    PasswordResetRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     PatchedCompanyRequest:
       type: object
       properties:
@@ -1018,6 +1824,40 @@ components:
           maximum: 240
           minimum: 0
         always_send_shift_reminders:
+          type: boolean
+    PatchedEmployeeRequest:
+      type: object
+      description: A new employee without `password` is emailed how to set one.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        role:
+          enum:
+          - admin
+          - employee
+          type: string
+        mobile:
+          type: string
+        password:
+          type: string
+          minLength: 1
+          maxLength: 1024
+        employee_number:
+          type: string
+          maxLength: 50
+        is_subcontractor:
+          type: boolean
+        subcontractor_company:
+          type: string
+          maxLength: 200
+        active:
           type: boolean
     PatchedFormRequest:
       type: object
@@ -1062,6 +1902,27 @@ components:
           maxLength: 200
         active:
           type: boolean
+    PatchedLicenceRequest:
+      type: object
+      description: The scan is null, except for the holder and admins.
+      properties:
+        user_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        number:
+          type: string
+          maxLength: 100
+        expires_on:
+          type: string
+          format: date
+        scan_id:
+          type: string
+          format: uuid
+          nullable: true
     PatchedProfileRequest:
       type: object
       properties:
@@ -1273,6 +2134,22 @@ components:
       - lng
       - name
       - radius_m
+    TimezoneList:
+      type: object
+      properties:
+        names:
+          type: array
+          items:
+            type: string
+      required:
+      - names
+    Token:
+      type: object
+      properties:
+        token:
+          type: string
+      required:
+      - token
     ErrorResponse:
       type: object
       required:

@@ -3,13 +3,16 @@ export const addTagTypes = [
   "auth",
   "company",
   "devices",
+  "employees",
   "forms",
   "health",
   "job-tasks",
   "jobs",
+  "licences",
   "me",
   "media",
   "sites",
+  "timezones",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -27,6 +30,39 @@ const injectedRtkApi = api
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/auth/logout`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-change`,
+          method: "POST",
+          body: queryArg.passwordChangeRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-reset`,
+          method: "POST",
+          body: queryArg.passwordResetRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      confirmPasswordReset: build.mutation<
+        ConfirmPasswordResetApiResponse,
+        ConfirmPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-reset/confirm`,
+          method: "POST",
+          body: queryArg.passwordResetConfirmationRequest,
+        }),
         invalidatesTags: ["auth"],
       }),
       getCompany: build.query<GetCompanyApiResponse, GetCompanyApiArg>({
@@ -54,6 +90,59 @@ const injectedRtkApi = api
           body: queryArg.deviceRequest,
         }),
         invalidatesTags: ["devices"],
+      }),
+      listEmployees: build.query<ListEmployeesApiResponse, ListEmployeesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/employees`,
+            params: {
+              active: queryArg.active,
+              cursor: queryArg.cursor,
+              is_subcontractor: queryArg.isSubcontractor,
+              page_size: queryArg.pageSize,
+              role: queryArg.role,
+              search: queryArg.search,
+            },
+          }),
+          providesTags: ["employees"],
+        },
+      ),
+      createEmployee: build.mutation<
+        CreateEmployeeApiResponse,
+        CreateEmployeeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees`,
+          method: "POST",
+          body: queryArg.employeeRequest,
+        }),
+        invalidatesTags: ["employees"],
+      }),
+      getEmployee: build.query<GetEmployeeApiResponse, GetEmployeeApiArg>({
+        query: (queryArg) => ({ url: `/employees/${queryArg.id}` }),
+        providesTags: ["employees"],
+      }),
+      updateEmployee: build.mutation<
+        UpdateEmployeeApiResponse,
+        UpdateEmployeeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedEmployeeRequest,
+        }),
+        invalidatesTags: ["employees"],
+      }),
+      importEmployees: build.mutation<
+        ImportEmployeesApiResponse,
+        ImportEmployeesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/import`,
+          method: "POST",
+          body: queryArg.employeeImportRequest,
+        }),
+        invalidatesTags: ["employees"],
       }),
       listForms: build.query<ListFormsApiResponse, ListFormsApiArg>({
         query: (queryArg) => ({
@@ -161,6 +250,56 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["jobs"],
       }),
+      listLicences: build.query<ListLicencesApiResponse, ListLicencesApiArg>({
+        query: (queryArg) => ({
+          url: `/licences`,
+          params: {
+            cursor: queryArg.cursor,
+            expires_before: queryArg.expiresBefore,
+            page_size: queryArg.pageSize,
+            status: queryArg.status,
+            user_active: queryArg.userActive,
+            user_id: queryArg.userId,
+          },
+        }),
+        providesTags: ["licences"],
+      }),
+      createLicence: build.mutation<
+        CreateLicenceApiResponse,
+        CreateLicenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/licences`,
+          method: "POST",
+          body: queryArg.licenceRequest,
+        }),
+        invalidatesTags: ["licences"],
+      }),
+      getLicence: build.query<GetLicenceApiResponse, GetLicenceApiArg>({
+        query: (queryArg) => ({ url: `/licences/${queryArg.id}` }),
+        providesTags: ["licences"],
+      }),
+      updateLicence: build.mutation<
+        UpdateLicenceApiResponse,
+        UpdateLicenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/licences/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedLicenceRequest,
+        }),
+        invalidatesTags: ["licences"],
+      }),
+      deleteLicence: build.mutation<
+        DeleteLicenceApiResponse,
+        DeleteLicenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/licences/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["licences"],
+      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["me"],
@@ -170,6 +309,50 @@ const injectedRtkApi = api
           url: `/me`,
           method: "PATCH",
           body: queryArg.patchedProfileRequest,
+        }),
+        invalidatesTags: ["me"],
+      }),
+      requestEmailChange: build.mutation<
+        RequestEmailChangeApiResponse,
+        RequestEmailChangeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/email-change`,
+          method: "POST",
+          body: queryArg.emailChangeRequest,
+        }),
+        invalidatesTags: ["me"],
+      }),
+      confirmEmailChange: build.mutation<
+        ConfirmEmailChangeApiResponse,
+        ConfirmEmailChangeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/email-change/confirm`,
+          method: "POST",
+          body: queryArg.codeRequest,
+        }),
+        invalidatesTags: ["me"],
+      }),
+      requestMobileChange: build.mutation<
+        RequestMobileChangeApiResponse,
+        RequestMobileChangeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/mobile-change`,
+          method: "POST",
+          body: queryArg.mobileChangeRequest,
+        }),
+        invalidatesTags: ["me"],
+      }),
+      confirmMobileChange: build.mutation<
+        ConfirmMobileChangeApiResponse,
+        ConfirmMobileChangeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/mobile-change/confirm`,
+          method: "POST",
+          body: queryArg.codeRequest,
         }),
         invalidatesTags: ["me"],
       }),
@@ -218,6 +401,12 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["sites"],
       }),
+      listTimezones: build.query<ListTimezonesApiResponse, ListTimezonesApiArg>(
+        {
+          query: () => ({ url: `/timezones` }),
+          providesTags: ["timezones"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -228,6 +417,18 @@ export type SignInApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type ChangePasswordApiResponse = /** status 200  */ Token;
+export type ChangePasswordApiArg = {
+  passwordChangeRequest: PasswordChangeRequest;
+};
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetRequest: PasswordResetRequest;
+};
+export type ConfirmPasswordResetApiResponse = unknown;
+export type ConfirmPasswordResetApiArg = {
+  passwordResetConfirmationRequest: PasswordResetConfirmationRequest;
+};
 export type GetCompanyApiResponse = /** status 200  */ Company;
 export type GetCompanyApiArg = void;
 export type UpdateCompanyApiResponse = /** status 200  */ Company;
@@ -237,6 +438,33 @@ export type UpdateCompanyApiArg = {
 export type RegisterDeviceApiResponse = /** status 200  */ Device;
 export type RegisterDeviceApiArg = {
   deviceRequest: DeviceRequest;
+};
+export type ListEmployeesApiResponse = /** status 200  */ PaginatedEmployeeList;
+export type ListEmployeesApiArg = {
+  active?: boolean;
+  cursor?: string;
+  isSubcontractor?: boolean;
+  pageSize?: number;
+  role?: "admin" | "employee";
+  search?: string;
+};
+export type CreateEmployeeApiResponse = /** status 201  */ Employee;
+export type CreateEmployeeApiArg = {
+  employeeRequest: EmployeeRequest;
+};
+export type GetEmployeeApiResponse = /** status 200  */ Employee;
+export type GetEmployeeApiArg = {
+  id: string;
+};
+export type UpdateEmployeeApiResponse = /** status 200  */ Employee;
+export type UpdateEmployeeApiArg = {
+  id: string;
+  patchedEmployeeRequest: PatchedEmployeeRequest;
+};
+export type ImportEmployeesApiResponse =
+  /** status 200  */ EmployeeImportResult;
+export type ImportEmployeesApiArg = {
+  employeeImportRequest: EmployeeImportRequest;
 };
 export type ListFormsApiResponse = /** status 200  */ PaginatedFormList;
 export type ListFormsApiArg = {
@@ -300,11 +528,53 @@ export type UpdateJobApiArg = {
   id: string;
   patchedJobRequest: PatchedJobRequest;
 };
+export type ListLicencesApiResponse = /** status 200  */ PaginatedLicenceList;
+export type ListLicencesApiArg = {
+  cursor?: string;
+  expiresBefore?: string;
+  pageSize?: number;
+  status?: "expired" | "expiring" | "valid";
+  userActive?: boolean;
+  userId?: string;
+};
+export type CreateLicenceApiResponse = /** status 201  */ Licence;
+export type CreateLicenceApiArg = {
+  licenceRequest: LicenceRequest;
+};
+export type GetLicenceApiResponse = /** status 200  */ Licence;
+export type GetLicenceApiArg = {
+  id: string;
+};
+export type UpdateLicenceApiResponse = /** status 200  */ Licence;
+export type UpdateLicenceApiArg = {
+  id: string;
+  patchedLicenceRequest: PatchedLicenceRequest;
+};
+export type DeleteLicenceApiResponse = unknown;
+export type DeleteLicenceApiArg = {
+  id: string;
+};
 export type GetMeApiResponse = /** status 200  */ Profile;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200  */ Profile;
 export type UpdateMeApiArg = {
   patchedProfileRequest: PatchedProfileRequest;
+};
+export type RequestEmailChangeApiResponse = unknown;
+export type RequestEmailChangeApiArg = {
+  emailChangeRequest: EmailChangeRequest;
+};
+export type ConfirmEmailChangeApiResponse = /** status 200  */ Profile;
+export type ConfirmEmailChangeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type RequestMobileChangeApiResponse = unknown;
+export type RequestMobileChangeApiArg = {
+  mobileChangeRequest: MobileChangeRequest;
+};
+export type ConfirmMobileChangeApiResponse = /** status 200  */ Profile;
+export type ConfirmMobileChangeApiArg = {
+  codeRequest: CodeRequest;
 };
 export type UploadMediaApiResponse =
   /** status 200  */ MediaFile | /** status 201  */ MediaFile;
@@ -334,6 +604,8 @@ export type UpdateSiteApiArg = {
   id: string;
   patchedSiteRequest: PatchedSiteRequest;
 };
+export type ListTimezonesApiResponse = /** status 200  */ TimezoneList;
+export type ListTimezonesApiArg = void;
 export type Profile = {
   id: string;
   role: "admin" | "employee";
@@ -356,6 +628,8 @@ export type Company = {
   first_weekday: number;
   late_grace_min: number;
   always_send_shift_reminders: boolean;
+  is_email_configured: boolean;
+  is_sms_configured: boolean;
 };
 export type Session = {
   token: string;
@@ -376,6 +650,21 @@ export type SignInRequest = {
   email: string;
   password: string;
 };
+export type Token = {
+  token: string;
+};
+export type PasswordChangeRequest = {
+  current_password: string;
+  new_password: string;
+};
+export type PasswordResetRequest = {
+  email: string;
+};
+export type PasswordResetConfirmationRequest = {
+  email: string;
+  code: string;
+  password: string;
+};
 export type PatchedCompanyRequest = {
   name?: string;
   timezone?: string;
@@ -393,6 +682,90 @@ export type DeviceRequest = {
   token: string;
   notifications_enabled: boolean;
   reminder_keys: string[];
+};
+export type Employee = {
+  id: string;
+  name: string;
+  role: "admin" | "employee";
+  photo_id: string | null;
+  is_subcontractor: boolean;
+  subcontractor_company: string;
+  active: boolean;
+  email: string | null;
+  mobile: string | null;
+  employee_number: string | null;
+  last_synced_at: string | null;
+};
+export type PaginatedEmployeeList = {
+  results: Employee[];
+  next: string | null;
+};
+export type EmployeeRequest = {
+  name: string;
+  email: string;
+  role?: "admin" | "employee";
+  mobile?: string;
+  password?: string;
+  employee_number?: string;
+  is_subcontractor?: boolean;
+  subcontractor_company?: string;
+  active?: boolean;
+};
+export type PatchedEmployeeRequest = {
+  name?: string;
+  email?: string;
+  role?: "admin" | "employee";
+  mobile?: string;
+  password?: string;
+  employee_number?: string;
+  is_subcontractor?: boolean;
+  subcontractor_company?: string;
+  active?: boolean;
+};
+export type ImportRow = {
+  row_number: number;
+  action: "create" | "update" | "unchanged";
+  name: string;
+  email: string;
+  is_admin: boolean;
+  active: boolean;
+  changed_fields: (
+    | "name"
+    | "email"
+    | "mobile"
+    | "role"
+    | "employee_number"
+    | "is_subcontractor"
+    | "subcontractor_company"
+  )[];
+};
+export type ImportRowError = {
+  row_number: number;
+  attr:
+    | (
+        | "name"
+        | "email"
+        | "mobile"
+        | "role"
+        | "employee_number"
+        | "is_subcontractor"
+        | "subcontractor_company"
+        | null
+      )
+    | null;
+  detail: string;
+};
+export type EmployeeImportResult = {
+  created_count: number;
+  updated_count: number;
+  unchanged_count: number;
+  rows: ImportRow[];
+  ignored_columns: string[];
+  errors: ImportRowError[];
+};
+export type EmployeeImportRequest = {
+  file: Blob;
+  dry_run?: boolean;
 };
 export type FormField = {
   key: string;
@@ -473,9 +846,48 @@ export type PatchedJobRequest = {
   name?: string;
   active?: boolean;
 };
+export type Licence = {
+  id: string;
+  user_id: string;
+  user_name: string;
+  title: string;
+  number: string;
+  expires_on: string;
+  status: "valid" | "expiring" | "expired";
+  scan_id: string | null;
+  scan_content_type: string | null;
+};
+export type PaginatedLicenceList = {
+  results: Licence[];
+  next: string | null;
+};
+export type LicenceRequest = {
+  user_id: string;
+  title: string;
+  number?: string;
+  expires_on: string;
+  scan_id?: string | null;
+};
+export type PatchedLicenceRequest = {
+  user_id?: string;
+  title?: string;
+  number?: string;
+  expires_on?: string;
+  scan_id?: string | null;
+};
 export type PatchedProfileRequest = {
   photo_id?: string | null;
   language?: "en" | "es";
+};
+export type EmailChangeRequest = {
+  current_password: string;
+  email: string;
+};
+export type CodeRequest = {
+  code: string;
+};
+export type MobileChangeRequest = {
+  mobile: string;
 };
 export type MediaFile = {
   id: string;
@@ -520,12 +932,23 @@ export type PatchedSiteRequest = {
   manager_ids?: string[];
   active?: boolean;
 };
+export type TimezoneList = {
+  names: string[];
+};
 export const {
   useSignInMutation,
   useSignOutMutation,
+  useChangePasswordMutation,
+  useRequestPasswordResetMutation,
+  useConfirmPasswordResetMutation,
   useGetCompanyQuery,
   useUpdateCompanyMutation,
   useRegisterDeviceMutation,
+  useListEmployeesQuery,
+  useCreateEmployeeMutation,
+  useGetEmployeeQuery,
+  useUpdateEmployeeMutation,
+  useImportEmployeesMutation,
   useListFormsQuery,
   useCreateFormMutation,
   useGetFormQuery,
@@ -539,12 +962,22 @@ export const {
   useCreateJobMutation,
   useGetJobQuery,
   useUpdateJobMutation,
+  useListLicencesQuery,
+  useCreateLicenceMutation,
+  useGetLicenceQuery,
+  useUpdateLicenceMutation,
+  useDeleteLicenceMutation,
   useGetMeQuery,
   useUpdateMeMutation,
+  useRequestEmailChangeMutation,
+  useConfirmEmailChangeMutation,
+  useRequestMobileChangeMutation,
+  useConfirmMobileChangeMutation,
   useUploadMediaMutation,
   useDownloadMediaQuery,
   useListSitesQuery,
   useCreateSiteMutation,
   useGetSiteQuery,
   useUpdateSiteMutation,
+  useListTimezonesQuery,
 } = injectedRtkApi;

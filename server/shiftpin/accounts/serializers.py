@@ -5,6 +5,7 @@ from rest_framework import serializers
 from shiftpin.companies.models import Company, Role, User
 from shiftpin.core.serializers import BaseModelSerializer
 from shiftpin.media.fields import OwnMediaField
+from shiftpin.notifications.messages import is_email_configured, is_sms_configured
 
 
 class ProfileSerializer(BaseModelSerializer[User]):
@@ -28,6 +29,9 @@ class ProfileSerializer(BaseModelSerializer[User]):
 
 
 class CompanySerializer(BaseModelSerializer[Company]):
+    is_email_configured = serializers.SerializerMethodField()
+    is_sms_configured = serializers.SerializerMethodField()
+
     class Meta:
         model = Company
         fields = (
@@ -37,7 +41,19 @@ class CompanySerializer(BaseModelSerializer[Company]):
             "first_weekday",
             "late_grace_min",
             "always_send_shift_reminders",
+            "is_email_configured",
+            "is_sms_configured",
         )
+
+    def get_is_email_configured(self, company: Company) -> bool:
+        return is_email_configured()
+
+    def get_is_sms_configured(self, company: Company) -> bool:
+        return is_sms_configured()
+
+
+class TimezoneListSerializer(serializers.Serializer[dict[str, list[str]]]):
+    names = serializers.ListField(child=serializers.CharField())
 
 
 class SignInSerializer(serializers.Serializer[None]):

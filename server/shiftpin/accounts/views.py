@@ -11,20 +11,23 @@ from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 from rest_framework.views import APIView
 
+from shiftpin.accounts.contact_changes import publish_profile_change
 from shiftpin.accounts.serializers import (
     CompanySerializer,
     ProfileSerializer,
     SessionSerializer,
     SignInSerializer,
+    TimezoneListSerializer,
 )
 from shiftpin.accounts.throttles import SignInAccountThrottle, SignInAddressThrottle
+from shiftpin.accounts.timezones import get_country_code_by_timezone
 from shiftpin.accounts.tokens import issue_token, revoke_token
 from shiftpin.companies.models import Company, User
 from shiftpin.companies.permissions import IsAdminOrReadOnly
 from shiftpin.companies.users import get_request_user
 from shiftpin.core.transactions import write_transaction
 from shiftpin.media.sharing import share_with_company
-from shiftpin.notifications.live_updates import PublishChangesMixin, publish_resource_change
+from shiftpin.notifications.live_updates import PublishChangesMixin
 from shiftpin.notifications.models import Device
 
 
@@ -72,9 +75,7 @@ class ProfileView(RetrieveUpdateAPIView[User]):
         user = serializer.save()
         if user.photo:
             share_with_company([user.photo])
-        publish_resource_change(
-            company_id=user.company_id, resources=["me", "employees"], user_ids=[user.id]
-        )
+        publish_profile_change(user)
 
 
 class CompanyView(PublishChangesMixin, RetrieveUpdateAPIView[Company]):
@@ -89,3 +90,11 @@ class CompanyView(PublishChangesMixin, RetrieveUpdateAPIView[Company]):
     def perform_update(self, serializer: BaseSerializer[Any]) -> None:
         serializer.instance = Company.objects.select_for_update().get(id=self.get_object().id)
         serializer.save()
+
+
+class TimezoneListView(APIView):
+    @extend_schema(operation_id="listTimezones", responses=TimezoneListSerializer)
+    def get(self, request: Request) -> Response:
+        """List the IANA time zones to offer; Hermes has no Intl.supportedValuesOf."""
+        names = sorted(["UTC", *get_country_code_by_timezone()])
+        return Response(TimezoneListSerializer({"names": names}).data)

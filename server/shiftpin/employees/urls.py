@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from shiftpin.core.routers import build_router
+from shiftpin.employees.views import EmployeeViewSet, LicenceViewSet
 
-urlpatterns: list[URLPattern] = []
+router = build_router()
+router.register("employees", EmployeeViewSet, basename="employee")
+router.register("licences", LicenceViewSet)
+
+urlpatterns = router.urls

@@ -1,0 +1,1 @@
+"""The employee import: `reader` parses, `rows` validates, `plan` compares, `storage` saves."""

@@ -1,0 +1,80 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema, extend_schema_view
+from rest_framework.decorators import action
+from rest_framework.parsers import MultiPartParser
+from rest_framework.permissions import SAFE_METHODS
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.serializers import BaseSerializer
+
+from shiftpin.companies.models import User
+from shiftpin.companies.permissions import IsAdminOrReadOnly
+from shiftpin.companies.users import get_request_user, lock_user
+from shiftpin.companies.views import CompanyModelViewSet
+from shiftpin.core.transactions import write_transaction
+from shiftpin.employees.csv_import.plan import build_import_plan
+from shiftpin.employees.csv_import.reader import read_table
+from shiftpin.employees.csv_import.rows import validate_rows
+from shiftpin.employees.csv_import.serializers import (
+    EmployeeImportResultSerializer,
+    EmployeeImportSerializer,
+)
+from shiftpin.employees.csv_import.storage import store_import
+from shiftpin.employees.employees import lock_company
+from shiftpin.employees.filters import EmployeeFilterSet, LicenceFilterSet
+from shiftpin.employees.models import Licence
+from shiftpin.employees.serializers import (
+    EmployeeSerializer,
+    EmployeeWriteSerializer,
+    LicenceSerializer,
+)
+from shiftpin.notifications.live_updates import PublishChangesMixin
+
+
+@extend_schema_view(
+    create=extend_schema(responses=EmployeeSerializer),
+    partial_update=extend_schema(responses=EmployeeSerializer),
+)
+class EmployeeViewSet(PublishChangesMixin, CompanyModelViewSet[User]):
+    queryset = User.objects.all()
+    permission_classes = (IsAdminOrReadOnly,)
+    http_method_names = ["get", "head", "post", "patch"]
+    filterset_class = EmployeeFilterSet
+    ordering = ("name",)
+    related_resources = ("me", "licences", "sites")
+
+    def get_serializer_class(self) -> type[BaseSerializer[Any]]:
+        return (
+            EmployeeSerializer if self.request.method in SAFE_METHODS else EmployeeWriteSerializer
+        )
+
+    def update(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        with write_transaction():
+            lock_company(get_request_user(request).company)
+            lock_user(self.get_object().id)
+            return super().update(request, *args, **kwargs)
+
+    @extend_schema(request=EmployeeImportSerializer, responses=EmployeeImportResultSerializer)
+    @action(detail=False, methods=["post"], url_path="import", parser_classes=[MultiPartParser])
+    def import_employees(self, request: Request) -> Response:
+        """Add or update employees from a CSV file, matched by email address.
+
+        A dry run lists invalid rows in `errors`. Otherwise they cause a 400, and nothing is stored.
+        """
+        upload = EmployeeImportSerializer(data=request.data)
+        upload.is_valid(raise_exception=True)
+        table = read_table(upload.validated_data["file"].read())
+        rows = validate_rows(table.rows, request=request)
+        run_import = build_import_plan if upload.validated_data["dry_run"] else store_import
+        plan = run_import(rows, admin=get_request_user(request))
+        result = {"plan": plan, "ignored_columns": table.ignored_columns}
+        return Response(EmployeeImportResultSerializer(result).data)
+
+
+class LicenceViewSet(PublishChangesMixin, CompanyModelViewSet[Licence]):
+    queryset = Licence.objects.select_related("user", "scan")
+    serializer_class = LicenceSerializer
+    permission_classes = (IsAdminOrReadOnly,)
+    filterset_class = LicenceFilterSet
+    ordering = ("expires_on",)
