@@ -93,6 +93,126 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /combined-reports:
+    get:
+      operationId: listCombinedReports
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      tags:
+      - combined-reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCombinedReportList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createCombinedReport
+      tags:
+      - combined-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CombinedReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CombinedReport'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CombinedReport'
+          description: The id is already stored.
+        4XX:
+          $ref: '#/components/responses/Error'
+  /combined-reports/{id}:
+    get:
+      operationId: getCombinedReport
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - combined-reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CombinedReport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateCombinedReport
+      description: Store the PDF that the app built from the combined report.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - combined-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCombinedReportPdfRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CombinedReport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /company:
     get:
       operationId: getCompany
@@ -126,6 +246,134 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Company'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /daily-reports:
+    get:
+      operationId: listDailyReports
+      parameters:
+      - in: query
+        name: author_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      tags:
+      - daily-reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDailyReportList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createDailyReport
+      tags:
+      - daily-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DailyReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DailyReport'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DailyReport'
+          description: The id is already stored.
+        4XX:
+          $ref: '#/components/responses/Error'
+  /daily-reports/{id}:
+    get:
+      operationId: getDailyReport
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - daily-reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DailyReport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /daily-reports/combine-status:
+    get:
+      operationId: getCombineStatus
+      description: Which subcontractors have reported for a site and date, and what
+        is already combined.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - daily-reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CombineStatus'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -414,6 +662,146 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /incidents:
+    get:
+      operationId: listIncidents
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: reporter_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: severity
+        schema:
+          type: string
+          enum:
+          - high
+          - low
+          - medium
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - closed
+          - investigating
+          - open
+      tags:
+      - incidents
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedIncidentList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createIncident
+      tags:
+      - incidents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IncidentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
+          description: The id is already stored.
+        4XX:
+          $ref: '#/components/responses/Error'
+  /incidents/{id}:
+    get:
+      operationId: getIncident
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - incidents
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateIncident
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - incidents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedIncidentStatusRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
   /job-tasks:
@@ -957,6 +1345,127 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /site-documents:
+    get:
+      operationId: listSiteDocuments
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - site-documents
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSiteDocumentList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createSiteDocument
+      tags:
+      - site-documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SiteDocumentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SiteDocument'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /site-documents/{id}:
+    get:
+      operationId: getSiteDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - site-documents
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SiteDocument'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateSiteDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - site-documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSiteDocumentRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SiteDocument'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteSiteDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - site-documents
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /sites:
     get:
       operationId: listSites
@@ -1095,6 +1604,87 @@ components:
           pattern: ^[0-9]{6}$
       required:
       - code
+    CombineStatus:
+      type: object
+      properties:
+        reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailyReport'
+        missing_subcontractors:
+          type: array
+          items:
+            $ref: '#/components/schemas/MissingSubcontractor'
+        combined_reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/CombinedReport'
+      required:
+      - combined_reports
+      - missing_subcontractors
+      - reports
+    CombinedReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        site_name:
+          type: string
+        date:
+          type: string
+          format: date
+        supplement_number:
+          type: integer
+          description: 0 for the first combined report of a site and date.
+        report_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailyReport'
+        pdf_id:
+          type: string
+          format: uuid
+          nullable: true
+        created_by_name:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - created_by_name
+      - date
+      - id
+      - pdf_id
+      - report_ids
+      - reports
+      - site_id
+      - site_name
+      - supplement_number
+    CombinedReportRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+      required:
+      - date
+      - id
+      - site_id
     Company:
       type: object
       properties:
@@ -1131,6 +1721,117 @@ components:
       - late_grace_min
       - name
       - timezone
+    DailyReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        site_name:
+          type: string
+        date:
+          type: string
+          format: date
+        author_id:
+          type: string
+          format: uuid
+        author_name:
+          type: string
+        is_subcontractor:
+          type: boolean
+        subcontractor_company:
+          type: string
+        notes:
+          type: string
+          maxLength: 20000
+        headcount:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        photo_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        signature_id:
+          type: string
+          format: uuid
+        signed_at:
+          type: string
+          format: date-time
+        pdf_id:
+          type: string
+          format: uuid
+          nullable: true
+        combined_into_id:
+          type: string
+          format: uuid
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - author_id
+      - author_name
+      - combined_into_id
+      - created_at
+      - date
+      - headcount
+      - id
+      - is_subcontractor
+      - notes
+      - pdf_id
+      - photo_ids
+      - signature_id
+      - signed_at
+      - site_id
+      - site_name
+      - subcontractor_company
+    DailyReportRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        notes:
+          type: string
+          minLength: 1
+          maxLength: 20000
+        headcount:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        photo_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        signature_id:
+          type: string
+          format: uuid
+        signed_at:
+          type: string
+          format: date-time
+        pdf_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - date
+      - headcount
+      - id
+      - notes
+      - signature_id
+      - site_id
     Device:
       type: object
       properties:
@@ -1495,6 +2196,102 @@ components:
       - attr
       - detail
       - row_number
+    Incident:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        site_name:
+          type: string
+        reporter_id:
+          type: string
+          format: uuid
+        reporter_name:
+          type: string
+        at:
+          type: string
+          format: date-time
+        severity:
+          enum:
+          - low
+          - medium
+          - high
+          type: string
+        description:
+          type: string
+          maxLength: 10000
+        photo_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        status:
+          enum:
+          - open
+          - investigating
+          - closed
+          type: string
+        status_changed_at:
+          type: string
+          format: date-time
+          nullable: true
+        status_changed_by_name:
+          type: string
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - created_at
+      - description
+      - id
+      - photo_ids
+      - reporter_id
+      - reporter_name
+      - severity
+      - site_id
+      - site_name
+      - status
+      - status_changed_at
+      - status_changed_by_name
+    IncidentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        severity:
+          enum:
+          - low
+          - medium
+          - high
+          type: string
+        description:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        photo_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - at
+      - description
+      - id
+      - severity
+      - site_id
     Job:
       type: object
       properties:
@@ -1667,6 +2464,26 @@ components:
       required:
       - file
       - id
+    MissingSubcontractor:
+      type: object
+      properties:
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        subcontractor_company:
+          type: string
+        last_report_date:
+          type: string
+          format: date
+          nullable: true
+          description: The last report for this site in the 30 days before the date.
+      required:
+      - last_report_date
+      - subcontractor_company
+      - user_id
+      - user_name
     MobileChangeRequest:
       type: object
       properties:
@@ -1675,6 +2492,34 @@ components:
           minLength: 1
       required:
       - mobile
+    PaginatedCombinedReportList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CombinedReport'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedDailyReportList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailyReport'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedEmployeeList:
       type: object
       required:
@@ -1699,6 +2544,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Form'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedIncidentList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Incident'
         next:
           type: string
           format: uri
@@ -1741,6 +2600,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Licence'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedSiteDocumentList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SiteDocument'
         next:
           type: string
           format: uri
@@ -1803,6 +2676,12 @@ components:
           maxLength: 254
       required:
       - email
+    PatchedCombinedReportPdfRequest:
+      type: object
+      properties:
+        pdf_id:
+          type: string
+          format: uuid
     PatchedCompanyRequest:
       type: object
       properties:
@@ -1878,6 +2757,15 @@ components:
           items:
             $ref: '#/components/schemas/FormFieldRequest'
           maxItems: 50
+    PatchedIncidentStatusRequest:
+      type: object
+      properties:
+        status:
+          enum:
+          - open
+          - investigating
+          - closed
+          type: string
     PatchedJobRequest:
       type: object
       properties:
@@ -1935,6 +2823,19 @@ components:
           - en
           - es
           type: string
+    PatchedSiteDocumentRequest:
+      type: object
+      properties:
+        site_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        file_id:
+          type: string
+          format: uuid
     PatchedSiteRequest:
       type: object
       properties:
@@ -2097,6 +2998,59 @@ components:
       - manager_ids
       - name
       - radius_m
+    SiteDocument:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        site_name:
+          type: string
+        title:
+          type: string
+          maxLength: 200
+        file_id:
+          type: string
+          format: uuid
+        file_name:
+          type: string
+        content_type:
+          type: string
+        size_bytes:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - content_type
+      - created_at
+      - file_id
+      - file_name
+      - id
+      - site_id
+      - site_name
+      - size_bytes
+      - title
+    SiteDocumentRequest:
+      type: object
+      properties:
+        site_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        file_id:
+          type: string
+          format: uuid
+      required:
+      - file_id
+      - site_id
+      - title
     SiteRequest:
       type: object
       properties:

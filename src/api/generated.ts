@@ -1,16 +1,20 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "auth",
+  "combined-reports",
   "company",
+  "daily-reports",
   "devices",
   "employees",
   "forms",
   "health",
+  "incidents",
   "job-tasks",
   "jobs",
   "licences",
   "me",
   "media",
+  "site-documents",
   "sites",
   "timezones",
 ] as const;
@@ -65,6 +69,51 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["auth"],
       }),
+      listCombinedReports: build.query<
+        ListCombinedReportsApiResponse,
+        ListCombinedReportsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/combined-reports`,
+          params: {
+            cursor: queryArg.cursor,
+            end_date: queryArg.endDate,
+            page_size: queryArg.pageSize,
+            site_id: queryArg.siteId,
+            start_date: queryArg.startDate,
+          },
+        }),
+        providesTags: ["combined-reports"],
+      }),
+      createCombinedReport: build.mutation<
+        CreateCombinedReportApiResponse,
+        CreateCombinedReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/combined-reports`,
+          method: "POST",
+          body: queryArg.combinedReportRequest,
+        }),
+        invalidatesTags: ["combined-reports"],
+      }),
+      getCombinedReport: build.query<
+        GetCombinedReportApiResponse,
+        GetCombinedReportApiArg
+      >({
+        query: (queryArg) => ({ url: `/combined-reports/${queryArg.id}` }),
+        providesTags: ["combined-reports"],
+      }),
+      updateCombinedReport: build.mutation<
+        UpdateCombinedReportApiResponse,
+        UpdateCombinedReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/combined-reports/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedCombinedReportPdfRequest,
+        }),
+        invalidatesTags: ["combined-reports"],
+      }),
       getCompany: build.query<GetCompanyApiResponse, GetCompanyApiArg>({
         query: () => ({ url: `/company` }),
         providesTags: ["company"],
@@ -79,6 +128,54 @@ const injectedRtkApi = api
           body: queryArg.patchedCompanyRequest,
         }),
         invalidatesTags: ["company"],
+      }),
+      listDailyReports: build.query<
+        ListDailyReportsApiResponse,
+        ListDailyReportsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/daily-reports`,
+          params: {
+            author_id: queryArg.authorId,
+            cursor: queryArg.cursor,
+            end_date: queryArg.endDate,
+            page_size: queryArg.pageSize,
+            site_id: queryArg.siteId,
+            start_date: queryArg.startDate,
+          },
+        }),
+        providesTags: ["daily-reports"],
+      }),
+      createDailyReport: build.mutation<
+        CreateDailyReportApiResponse,
+        CreateDailyReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/daily-reports`,
+          method: "POST",
+          body: queryArg.dailyReportRequest,
+        }),
+        invalidatesTags: ["daily-reports"],
+      }),
+      getDailyReport: build.query<
+        GetDailyReportApiResponse,
+        GetDailyReportApiArg
+      >({
+        query: (queryArg) => ({ url: `/daily-reports/${queryArg.id}` }),
+        providesTags: ["daily-reports"],
+      }),
+      getCombineStatus: build.query<
+        GetCombineStatusApiResponse,
+        GetCombineStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/daily-reports/combine-status`,
+          params: {
+            date: queryArg.date,
+            site_id: queryArg.siteId,
+          },
+        }),
+        providesTags: ["daily-reports"],
       }),
       registerDevice: build.mutation<
         RegisterDeviceApiResponse,
@@ -178,6 +275,50 @@ const injectedRtkApi = api
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
+      }),
+      listIncidents: build.query<ListIncidentsApiResponse, ListIncidentsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/incidents`,
+            params: {
+              cursor: queryArg.cursor,
+              end_date: queryArg.endDate,
+              page_size: queryArg.pageSize,
+              reporter_id: queryArg.reporterId,
+              severity: queryArg.severity,
+              site_id: queryArg.siteId,
+              start_date: queryArg.startDate,
+              status: queryArg.status,
+            },
+          }),
+          providesTags: ["incidents"],
+        },
+      ),
+      createIncident: build.mutation<
+        CreateIncidentApiResponse,
+        CreateIncidentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/incidents`,
+          method: "POST",
+          body: queryArg.incidentRequest,
+        }),
+        invalidatesTags: ["incidents"],
+      }),
+      getIncident: build.query<GetIncidentApiResponse, GetIncidentApiArg>({
+        query: (queryArg) => ({ url: `/incidents/${queryArg.id}` }),
+        providesTags: ["incidents"],
+      }),
+      updateIncident: build.mutation<
+        UpdateIncidentApiResponse,
+        UpdateIncidentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/incidents/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedIncidentStatusRequest,
+        }),
+        invalidatesTags: ["incidents"],
       }),
       listJobTasks: build.query<ListJobTasksApiResponse, ListJobTasksApiArg>({
         query: (queryArg) => ({
@@ -370,6 +511,59 @@ const injectedRtkApi = api
           providesTags: ["media"],
         },
       ),
+      listSiteDocuments: build.query<
+        ListSiteDocumentsApiResponse,
+        ListSiteDocumentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/site-documents`,
+          params: {
+            cursor: queryArg.cursor,
+            page_size: queryArg.pageSize,
+            site_id: queryArg.siteId,
+          },
+        }),
+        providesTags: ["site-documents"],
+      }),
+      createSiteDocument: build.mutation<
+        CreateSiteDocumentApiResponse,
+        CreateSiteDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/site-documents`,
+          method: "POST",
+          body: queryArg.siteDocumentRequest,
+        }),
+        invalidatesTags: ["site-documents"],
+      }),
+      getSiteDocument: build.query<
+        GetSiteDocumentApiResponse,
+        GetSiteDocumentApiArg
+      >({
+        query: (queryArg) => ({ url: `/site-documents/${queryArg.id}` }),
+        providesTags: ["site-documents"],
+      }),
+      updateSiteDocument: build.mutation<
+        UpdateSiteDocumentApiResponse,
+        UpdateSiteDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/site-documents/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedSiteDocumentRequest,
+        }),
+        invalidatesTags: ["site-documents"],
+      }),
+      deleteSiteDocument: build.mutation<
+        DeleteSiteDocumentApiResponse,
+        DeleteSiteDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/site-documents/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["site-documents"],
+      }),
       listSites: build.query<ListSitesApiResponse, ListSitesApiArg>({
         query: (queryArg) => ({
           url: `/sites`,
@@ -429,11 +623,60 @@ export type ConfirmPasswordResetApiResponse = unknown;
 export type ConfirmPasswordResetApiArg = {
   passwordResetConfirmationRequest: PasswordResetConfirmationRequest;
 };
+export type ListCombinedReportsApiResponse =
+  /** status 200  */ PaginatedCombinedReportList;
+export type ListCombinedReportsApiArg = {
+  cursor?: string;
+  endDate?: string;
+  pageSize?: number;
+  siteId?: string;
+  startDate?: string;
+};
+export type CreateCombinedReportApiResponse =
+  | /** status 200 The id is already stored. */ CombinedReport
+  | /** status 201  */ CombinedReport;
+export type CreateCombinedReportApiArg = {
+  combinedReportRequest: CombinedReportRequest;
+};
+export type GetCombinedReportApiResponse = /** status 200  */ CombinedReport;
+export type GetCombinedReportApiArg = {
+  id: string;
+};
+export type UpdateCombinedReportApiResponse = /** status 200  */ CombinedReport;
+export type UpdateCombinedReportApiArg = {
+  id: string;
+  patchedCombinedReportPdfRequest: PatchedCombinedReportPdfRequest;
+};
 export type GetCompanyApiResponse = /** status 200  */ Company;
 export type GetCompanyApiArg = void;
 export type UpdateCompanyApiResponse = /** status 200  */ Company;
 export type UpdateCompanyApiArg = {
   patchedCompanyRequest: PatchedCompanyRequest;
+};
+export type ListDailyReportsApiResponse =
+  /** status 200  */ PaginatedDailyReportList;
+export type ListDailyReportsApiArg = {
+  authorId?: string;
+  cursor?: string;
+  endDate?: string;
+  pageSize?: number;
+  siteId?: string;
+  startDate?: string;
+};
+export type CreateDailyReportApiResponse =
+  | /** status 200 The id is already stored. */ DailyReport
+  | /** status 201  */ DailyReport;
+export type CreateDailyReportApiArg = {
+  dailyReportRequest: DailyReportRequest;
+};
+export type GetDailyReportApiResponse = /** status 200  */ DailyReport;
+export type GetDailyReportApiArg = {
+  id: string;
+};
+export type GetCombineStatusApiResponse = /** status 200  */ CombineStatus;
+export type GetCombineStatusApiArg = {
+  date: string;
+  siteId: string;
 };
 export type RegisterDeviceApiResponse = /** status 200  */ Device;
 export type RegisterDeviceApiArg = {
@@ -487,6 +730,32 @@ export type UpdateFormApiArg = {
 };
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
+export type ListIncidentsApiResponse = /** status 200  */ PaginatedIncidentList;
+export type ListIncidentsApiArg = {
+  cursor?: string;
+  endDate?: string;
+  pageSize?: number;
+  reporterId?: string;
+  severity?: "high" | "low" | "medium";
+  siteId?: string;
+  startDate?: string;
+  status?: "closed" | "investigating" | "open";
+};
+export type CreateIncidentApiResponse =
+  | /** status 200 The id is already stored. */ Incident
+  | /** status 201  */ Incident;
+export type CreateIncidentApiArg = {
+  incidentRequest: IncidentRequest;
+};
+export type GetIncidentApiResponse = /** status 200  */ Incident;
+export type GetIncidentApiArg = {
+  id: string;
+};
+export type UpdateIncidentApiResponse = /** status 200  */ Incident;
+export type UpdateIncidentApiArg = {
+  id: string;
+  patchedIncidentStatusRequest: PatchedIncidentStatusRequest;
+};
 export type ListJobTasksApiResponse = /** status 200  */ PaginatedJobTaskList;
 export type ListJobTasksApiArg = {
   active?: boolean;
@@ -585,6 +854,30 @@ export type DownloadMediaApiResponse = /** status 200  */ Blob;
 export type DownloadMediaApiArg = {
   id: string;
 };
+export type ListSiteDocumentsApiResponse =
+  /** status 200  */ PaginatedSiteDocumentList;
+export type ListSiteDocumentsApiArg = {
+  cursor?: string;
+  pageSize?: number;
+  siteId?: string;
+};
+export type CreateSiteDocumentApiResponse = /** status 201  */ SiteDocument;
+export type CreateSiteDocumentApiArg = {
+  siteDocumentRequest: SiteDocumentRequest;
+};
+export type GetSiteDocumentApiResponse = /** status 200  */ SiteDocument;
+export type GetSiteDocumentApiArg = {
+  id: string;
+};
+export type UpdateSiteDocumentApiResponse = /** status 200  */ SiteDocument;
+export type UpdateSiteDocumentApiArg = {
+  id: string;
+  patchedSiteDocumentRequest: PatchedSiteDocumentRequest;
+};
+export type DeleteSiteDocumentApiResponse = unknown;
+export type DeleteSiteDocumentApiArg = {
+  id: string;
+};
 export type ListSitesApiResponse = /** status 200  */ PaginatedSiteList;
 export type ListSitesApiArg = {
   active?: boolean;
@@ -665,6 +958,49 @@ export type PasswordResetConfirmationRequest = {
   code: string;
   password: string;
 };
+export type DailyReport = {
+  id: string;
+  site_id: string;
+  site_name: string;
+  date: string;
+  author_id: string;
+  author_name: string;
+  is_subcontractor: boolean;
+  subcontractor_company: string;
+  notes: string;
+  headcount: number;
+  photo_ids: string[];
+  signature_id: string;
+  signed_at: string;
+  pdf_id: string | null;
+  combined_into_id: string | null;
+  created_at: string;
+};
+export type CombinedReport = {
+  id: string;
+  site_id: string;
+  site_name: string;
+  date: string;
+  /** 0 for the first combined report of a site and date. */
+  supplement_number: number;
+  report_ids: string[];
+  reports: DailyReport[];
+  pdf_id: string | null;
+  created_by_name: string;
+  created_at: string;
+};
+export type PaginatedCombinedReportList = {
+  results: CombinedReport[];
+  next: string | null;
+};
+export type CombinedReportRequest = {
+  id: string;
+  site_id: string;
+  date: string;
+};
+export type PatchedCombinedReportPdfRequest = {
+  pdf_id?: string;
+};
 export type PatchedCompanyRequest = {
   name?: string;
   timezone?: string;
@@ -672,6 +1008,33 @@ export type PatchedCompanyRequest = {
   first_weekday?: number;
   late_grace_min?: number;
   always_send_shift_reminders?: boolean;
+};
+export type PaginatedDailyReportList = {
+  results: DailyReport[];
+  next: string | null;
+};
+export type DailyReportRequest = {
+  id: string;
+  site_id: string;
+  date: string;
+  notes: string;
+  headcount: number;
+  photo_ids?: string[];
+  signature_id: string;
+  signed_at?: string;
+  pdf_id?: string | null;
+};
+export type MissingSubcontractor = {
+  user_id: string;
+  user_name: string;
+  subcontractor_company: string;
+  /** The last report for this site in the 30 days before the date. */
+  last_report_date: string | null;
+};
+export type CombineStatus = {
+  reports: DailyReport[];
+  missing_subcontractors: MissingSubcontractor[];
+  combined_reports: CombinedReport[];
 };
 export type Device = {
   token: string;
@@ -805,6 +1168,36 @@ export type PatchedFormRequest = {
   site_ids?: string[];
   fields?: FormFieldRequest[];
 };
+export type Incident = {
+  id: string;
+  site_id: string;
+  site_name: string;
+  reporter_id: string;
+  reporter_name: string;
+  at: string;
+  severity: "low" | "medium" | "high";
+  description: string;
+  photo_ids: string[];
+  status: "open" | "investigating" | "closed";
+  status_changed_at: string | null;
+  status_changed_by_name: string | null;
+  created_at: string;
+};
+export type PaginatedIncidentList = {
+  results: Incident[];
+  next: string | null;
+};
+export type IncidentRequest = {
+  id: string;
+  site_id: string;
+  at: string;
+  severity: "low" | "medium" | "high";
+  description: string;
+  photo_ids?: string[];
+};
+export type PatchedIncidentStatusRequest = {
+  status?: "open" | "investigating" | "closed";
+};
 export type JobTask = {
   id: string;
   job_id: string;
@@ -900,6 +1293,31 @@ export type MediaUploadRequest = {
   id: string;
   file: Blob;
 };
+export type SiteDocument = {
+  id: string;
+  site_id: string;
+  site_name: string;
+  title: string;
+  file_id: string;
+  file_name: string;
+  content_type: string;
+  size_bytes: number;
+  created_at: string;
+};
+export type PaginatedSiteDocumentList = {
+  results: SiteDocument[];
+  next: string | null;
+};
+export type SiteDocumentRequest = {
+  site_id: string;
+  title: string;
+  file_id: string;
+};
+export type PatchedSiteDocumentRequest = {
+  site_id?: string;
+  title?: string;
+  file_id?: string;
+};
 export type Site = {
   id: string;
   name: string;
@@ -941,8 +1359,16 @@ export const {
   useChangePasswordMutation,
   useRequestPasswordResetMutation,
   useConfirmPasswordResetMutation,
+  useListCombinedReportsQuery,
+  useCreateCombinedReportMutation,
+  useGetCombinedReportQuery,
+  useUpdateCombinedReportMutation,
   useGetCompanyQuery,
   useUpdateCompanyMutation,
+  useListDailyReportsQuery,
+  useCreateDailyReportMutation,
+  useGetDailyReportQuery,
+  useGetCombineStatusQuery,
   useRegisterDeviceMutation,
   useListEmployeesQuery,
   useCreateEmployeeMutation,
@@ -954,6 +1380,10 @@ export const {
   useGetFormQuery,
   useUpdateFormMutation,
   useGetHealthQuery,
+  useListIncidentsQuery,
+  useCreateIncidentMutation,
+  useGetIncidentQuery,
+  useUpdateIncidentMutation,
   useListJobTasksQuery,
   useCreateJobTaskMutation,
   useGetJobTaskQuery,
@@ -975,6 +1405,11 @@ export const {
   useConfirmMobileChangeMutation,
   useUploadMediaMutation,
   useDownloadMediaQuery,
+  useListSiteDocumentsQuery,
+  useCreateSiteDocumentMutation,
+  useGetSiteDocumentQuery,
+  useUpdateSiteDocumentMutation,
+  useDeleteSiteDocumentMutation,
   useListSitesQuery,
   useCreateSiteMutation,
   useGetSiteQuery,

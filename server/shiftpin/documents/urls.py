@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from shiftpin.core.routers import build_router
+from shiftpin.documents.views import SiteDocumentViewSet
 
-urlpatterns: list[URLPattern] = []
+router = build_router()
+router.register("site-documents", SiteDocumentViewSet)
+
+urlpatterns = router.urls

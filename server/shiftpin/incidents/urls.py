@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from shiftpin.core.routers import build_router
+from shiftpin.incidents.views import IncidentViewSet
 
-urlpatterns: list[URLPattern] = []
+router = build_router()
+router.register("incidents", IncidentViewSet)
+
+urlpatterns = router.urls

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from shiftpin.core.routers import build_router
+from shiftpin.reports.views import CombinedReportViewSet, DailyReportViewSet
 
-urlpatterns: list[URLPattern] = []
+router = build_router()
+router.register("daily-reports", DailyReportViewSet)
+router.register("combined-reports", CombinedReportViewSet)
+
+urlpatterns = router.urls
