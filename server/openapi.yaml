@@ -93,6 +93,65 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /checklist-events:
+    get:
+      operationId: listChecklistEvents
+      parameters:
+      - in: query
+        name: checklist_item_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      tags:
+      - checklist-events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedChecklistEventList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createChecklistEvent
+      tags:
+      - checklist-events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChecklistEventRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistEvent'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistEvent'
+          description: The id is already stored.
+        4XX:
+          $ref: '#/components/responses/Error'
   /combined-reports:
     get:
       operationId: listCombinedReports
@@ -1576,6 +1635,519 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /task-assignments:
+    get:
+      operationId: listTaskAssignments
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      tags:
+      - task-assignments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTaskAssignmentList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createTaskAssignment
+      tags:
+      - task-assignments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskAssignmentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskAssignment'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /task-assignments/{id}:
+    get:
+      operationId: getTaskAssignment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - task-assignments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskAssignment'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateTaskAssignment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - task-assignments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTaskAssignmentRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskAssignment'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /task-assignments/{id}/remind:
+    post:
+      operationId: remindTaskAssignees
+      description: Remind everyone who has not finished the task item of `due_on`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - task-assignments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignmentReminderRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReminderResult'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /task-assignments/{id}/stop:
+    post:
+      operationId: stopTaskAssignment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - task-assignments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskAssignment'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /task-items:
+    get:
+      operationId: listTaskItems
+      parameters:
+      - in: query
+        name: assignee_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: assignment_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: state
+        schema:
+          type: string
+          enum:
+          - done
+          - missed
+          - overdue
+          - todo
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - done
+          - todo
+      tags:
+      - task-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTaskItemList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /task-items/{id}:
+    get:
+      operationId: getTaskItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - task-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskItem'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /task-items/{id}/remind:
+    post:
+      operationId: remindTaskAssignee
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - task-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReminderResult'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /task-items/board:
+    get:
+      operationId: getTaskBoard
+      parameters:
+      - in: query
+        name: assignee_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - task-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskBoard'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /task-items/completion:
+    get:
+      operationId: getTaskCompletion
+      description: Count an assignment's finished task items on each of the 14 days
+        up to `end_date`.
+      parameters:
+      - in: query
+        name: assignment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      tags:
+      - task-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskCompletion'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /task-items/summaries:
+    get:
+      operationId: listTaskItemSummaries
+      description: List task items without their checklists; within a day, unfinished
+        ones come first.
+      parameters:
+      - in: query
+        name: assignee_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: assignment_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: state
+        schema:
+          type: string
+          enum:
+          - done
+          - missed
+          - overdue
+          - todo
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - done
+          - todo
+      tags:
+      - task-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTaskItemSummaryList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /task-templates:
+    get:
+      operationId: listTaskTemplates
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      tags:
+      - task-templates
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTaskTemplateList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createTaskTemplate
+      tags:
+      - task-templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskTemplateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskTemplate'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /task-templates/{id}:
+    get:
+      operationId: getTaskTemplate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - task-templates
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskTemplate'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateTaskTemplate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - task-templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTaskTemplateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskTemplate'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteTaskTemplate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - task-templates
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /timezones:
     get:
       operationId: listTimezones
@@ -1595,6 +2167,115 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    AssignmentReminderRequest:
+      type: object
+      properties:
+        due_on:
+          type: string
+          format: date
+      required:
+      - due_on
+    ChecklistDefinition:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 300
+        requires_photo:
+          type: boolean
+          default: false
+      required:
+      - requires_photo
+      - text
+    ChecklistDefinitionRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 300
+        requires_photo:
+          type: boolean
+          default: false
+      required:
+      - text
+    ChecklistEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        checklist_item_id:
+          type: string
+          format: uuid
+        done:
+          type: boolean
+        at:
+          type: string
+          format: date-time
+        note:
+          type: string
+          maxLength: 1000
+        photo_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - at
+      - checklist_item_id
+      - done
+      - id
+      - note
+      - photo_id
+    ChecklistEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        checklist_item_id:
+          type: string
+          format: uuid
+        done:
+          type: boolean
+        at:
+          type: string
+          format: date-time
+        note:
+          type: string
+          maxLength: 1000
+        photo_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - at
+      - checklist_item_id
+      - done
+      - id
+    ChecklistItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 300
+        requires_photo:
+          type: boolean
+        done:
+          type: boolean
+        latest_event:
+          allOf:
+          - $ref: '#/components/schemas/ChecklistEvent'
+          nullable: true
+      required:
+      - done
+      - id
+      - latest_event
+      - requires_photo
+      - text
     CodeRequest:
       type: object
       properties:
@@ -2492,6 +3173,20 @@ components:
           minLength: 1
       required:
       - mobile
+    PaginatedChecklistEventList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistEvent'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedCombinedReportList:
       type: object
       required:
@@ -2628,6 +3323,62 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Site'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedTaskAssignmentList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskAssignment'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedTaskItemList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskItem'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedTaskItemSummaryList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskItemSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedTaskTemplateList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskTemplate'
         next:
           type: string
           format: uri
@@ -2868,6 +3619,77 @@ components:
             format: uuid
         active:
           type: boolean
+    PatchedTaskAssignmentRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+        checklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistDefinitionRequest'
+          maxItems: 200
+        reminder_time:
+          type: string
+          format: time
+          nullable: true
+        repeat_weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Monday. Empty for a one-off task.
+          maxItems: 7
+        due_on:
+          type: string
+          format: date
+          description: The due date, or the first date of a repeating task.
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        assignee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+    PatchedTaskTemplateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+        checklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistDefinitionRequest'
+          maxItems: 200
+        reminder_time:
+          type: string
+          format: time
+          nullable: true
+        repeat_weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Monday. Empty for a one-off task.
+          maxItems: 7
     Profile:
       type: object
       properties:
@@ -2919,6 +3741,13 @@ components:
       - photo_id
       - role
       - subcontractor_company
+    ReminderResult:
+      type: object
+      properties:
+        reminded_count:
+          type: integer
+      required:
+      - reminded_count
     Session:
       type: object
       properties:
@@ -3088,6 +3917,452 @@ components:
       - lng
       - name
       - radius_m
+    TaskAssignee:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+      required:
+      - id
+      - name
+    TaskAssigneeRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - name
+    TaskAssignment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+        checklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistDefinition'
+          maxItems: 200
+        reminder_time:
+          type: string
+          format: time
+          nullable: true
+        repeat_weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Monday. Empty for a one-off task.
+          maxItems: 7
+        due_on:
+          type: string
+          format: date
+          description: The due date, or the first date of a repeating task.
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        assignee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        assignees:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskAssignee'
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        site_name:
+          type: string
+          nullable: true
+        stopped_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - assignee_ids
+      - assignees
+      - checklist
+      - description
+      - due_on
+      - end_date
+      - id
+      - reminder_time
+      - repeat_weekdays
+      - site_id
+      - site_name
+      - stopped_at
+      - title
+    TaskAssignmentRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+        checklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistDefinitionRequest'
+          maxItems: 200
+        reminder_time:
+          type: string
+          format: time
+          nullable: true
+        repeat_weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Monday. Empty for a one-off task.
+          maxItems: 7
+        due_on:
+          type: string
+          format: date
+          description: The due date, or the first date of a repeating task.
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        assignee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - due_on
+      - title
+    TaskBoard:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        counts:
+          $ref: '#/components/schemas/TaskCounts'
+        overdue_items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskItemSummary'
+          description: The most recent few; counts.overdue is the total.
+        assignments:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskBoardAssignment'
+      required:
+      - assignments
+      - counts
+      - date
+      - overdue_items
+    TaskBoardAssignment:
+      type: object
+      properties:
+        assignee_count:
+          type: integer
+        finished_count:
+          type: integer
+        assignment_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        is_repeating:
+          type: boolean
+        site_name:
+          type: string
+          nullable: true
+      required:
+      - assignee_count
+      - assignment_id
+      - finished_count
+      - is_repeating
+      - site_name
+      - title
+    TaskCompletion:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskCompletionDay'
+      required:
+      - days
+    TaskCompletionDay:
+      type: object
+      properties:
+        assignee_count:
+          type: integer
+        finished_count:
+          type: integer
+        due_on:
+          type: string
+          format: date
+      required:
+      - assignee_count
+      - due_on
+      - finished_count
+    TaskCounts:
+      type: object
+      properties:
+        done:
+          type: integer
+        todo:
+          type: integer
+        overdue:
+          type: integer
+        missed:
+          type: integer
+      required:
+      - done
+      - missed
+      - overdue
+      - todo
+    TaskItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        assignment_id:
+          type: string
+          format: uuid
+        assignee_id:
+          type: string
+          format: uuid
+        assignee_name:
+          type: string
+        title:
+          type: string
+          maxLength: 200
+        due_on:
+          type: string
+          format: date
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        site_name:
+          type: string
+          nullable: true
+        is_repeating:
+          type: boolean
+        is_cancelled:
+          type: boolean
+        status:
+          enum:
+          - todo
+          - done
+          type: string
+        item_count:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+        done_count:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+        completed_at:
+          type: string
+          format: date-time
+          nullable: true
+        description:
+          type: string
+          maxLength: 2000
+        assigned_by_name:
+          type: string
+        reminder_time:
+          type: string
+          format: time
+          nullable: true
+        repeat_weekdays:
+          type: array
+          items:
+            type: integer
+        checklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItem'
+        replaced_checklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItem'
+      required:
+      - assigned_by_name
+      - assignee_id
+      - assignee_name
+      - assignment_id
+      - checklist
+      - completed_at
+      - description
+      - done_count
+      - due_on
+      - id
+      - is_cancelled
+      - is_repeating
+      - item_count
+      - reminder_time
+      - repeat_weekdays
+      - replaced_checklist
+      - site_id
+      - site_name
+      - status
+      - title
+    TaskItemSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        assignment_id:
+          type: string
+          format: uuid
+        assignee_id:
+          type: string
+          format: uuid
+        assignee_name:
+          type: string
+        title:
+          type: string
+          maxLength: 200
+        due_on:
+          type: string
+          format: date
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        site_name:
+          type: string
+          nullable: true
+        is_repeating:
+          type: boolean
+        is_cancelled:
+          type: boolean
+        status:
+          enum:
+          - todo
+          - done
+          type: string
+        item_count:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+        done_count:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+        completed_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - assignee_id
+      - assignee_name
+      - assignment_id
+      - completed_at
+      - done_count
+      - due_on
+      - id
+      - is_cancelled
+      - is_repeating
+      - item_count
+      - site_id
+      - site_name
+      - status
+      - title
+    TaskTemplate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+        checklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistDefinition'
+          maxItems: 200
+        reminder_time:
+          type: string
+          format: time
+          nullable: true
+        repeat_weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Monday. Empty for a one-off task.
+          maxItems: 7
+      required:
+      - checklist
+      - description
+      - id
+      - reminder_time
+      - repeat_weekdays
+      - title
+    TaskTemplateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+        checklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistDefinitionRequest'
+          maxItems: 200
+        reminder_time:
+          type: string
+          format: time
+          nullable: true
+        repeat_weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Monday. Empty for a one-off task.
+          maxItems: 7
+      required:
+      - title
     TimezoneList:
       type: object
       properties:

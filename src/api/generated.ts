@@ -1,6 +1,7 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "auth",
+  "checklist-events",
   "combined-reports",
   "company",
   "daily-reports",
@@ -16,6 +17,9 @@ export const addTagTypes = [
   "media",
   "site-documents",
   "sites",
+  "task-assignments",
+  "task-items",
+  "task-templates",
   "timezones",
 ] as const;
 const injectedRtkApi = api
@@ -68,6 +72,31 @@ const injectedRtkApi = api
           body: queryArg.passwordResetConfirmationRequest,
         }),
         invalidatesTags: ["auth"],
+      }),
+      listChecklistEvents: build.query<
+        ListChecklistEventsApiResponse,
+        ListChecklistEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/checklist-events`,
+          params: {
+            checklist_item_id: queryArg.checklistItemId,
+            cursor: queryArg.cursor,
+            page_size: queryArg.pageSize,
+          },
+        }),
+        providesTags: ["checklist-events"],
+      }),
+      createChecklistEvent: build.mutation<
+        CreateChecklistEventApiResponse,
+        CreateChecklistEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/checklist-events`,
+          method: "POST",
+          body: queryArg.checklistEventRequest,
+        }),
+        invalidatesTags: ["checklist-events"],
       }),
       listCombinedReports: build.query<
         ListCombinedReportsApiResponse,
@@ -595,6 +624,198 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["sites"],
       }),
+      listTaskAssignments: build.query<
+        ListTaskAssignmentsApiResponse,
+        ListTaskAssignmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/task-assignments`,
+          params: {
+            cursor: queryArg.cursor,
+            page_size: queryArg.pageSize,
+          },
+        }),
+        providesTags: ["task-assignments"],
+      }),
+      createTaskAssignment: build.mutation<
+        CreateTaskAssignmentApiResponse,
+        CreateTaskAssignmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/task-assignments`,
+          method: "POST",
+          body: queryArg.taskAssignmentRequest,
+        }),
+        invalidatesTags: ["task-assignments"],
+      }),
+      getTaskAssignment: build.query<
+        GetTaskAssignmentApiResponse,
+        GetTaskAssignmentApiArg
+      >({
+        query: (queryArg) => ({ url: `/task-assignments/${queryArg.id}` }),
+        providesTags: ["task-assignments"],
+      }),
+      updateTaskAssignment: build.mutation<
+        UpdateTaskAssignmentApiResponse,
+        UpdateTaskAssignmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/task-assignments/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedTaskAssignmentRequest,
+        }),
+        invalidatesTags: ["task-assignments"],
+      }),
+      remindTaskAssignees: build.mutation<
+        RemindTaskAssigneesApiResponse,
+        RemindTaskAssigneesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/task-assignments/${queryArg.id}/remind`,
+          method: "POST",
+          body: queryArg.assignmentReminderRequest,
+        }),
+        invalidatesTags: ["task-assignments"],
+      }),
+      stopTaskAssignment: build.mutation<
+        StopTaskAssignmentApiResponse,
+        StopTaskAssignmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/task-assignments/${queryArg.id}/stop`,
+          method: "POST",
+        }),
+        invalidatesTags: ["task-assignments"],
+      }),
+      listTaskItems: build.query<ListTaskItemsApiResponse, ListTaskItemsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/task-items`,
+            params: {
+              assignee_id: queryArg.assigneeId,
+              assignment_id: queryArg.assignmentId,
+              cursor: queryArg.cursor,
+              end_date: queryArg.endDate,
+              page_size: queryArg.pageSize,
+              site_id: queryArg.siteId,
+              start_date: queryArg.startDate,
+              state: queryArg.state,
+              status: queryArg.status,
+            },
+          }),
+          providesTags: ["task-items"],
+        },
+      ),
+      getTaskItem: build.query<GetTaskItemApiResponse, GetTaskItemApiArg>({
+        query: (queryArg) => ({ url: `/task-items/${queryArg.id}` }),
+        providesTags: ["task-items"],
+      }),
+      remindTaskAssignee: build.mutation<
+        RemindTaskAssigneeApiResponse,
+        RemindTaskAssigneeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/task-items/${queryArg.id}/remind`,
+          method: "POST",
+        }),
+        invalidatesTags: ["task-items"],
+      }),
+      getTaskBoard: build.query<GetTaskBoardApiResponse, GetTaskBoardApiArg>({
+        query: (queryArg) => ({
+          url: `/task-items/board`,
+          params: {
+            assignee_id: queryArg.assigneeId,
+            date: queryArg.date,
+            site_id: queryArg.siteId,
+          },
+        }),
+        providesTags: ["task-items"],
+      }),
+      getTaskCompletion: build.query<
+        GetTaskCompletionApiResponse,
+        GetTaskCompletionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/task-items/completion`,
+          params: {
+            assignment_id: queryArg.assignmentId,
+            end_date: queryArg.endDate,
+          },
+        }),
+        providesTags: ["task-items"],
+      }),
+      listTaskItemSummaries: build.query<
+        ListTaskItemSummariesApiResponse,
+        ListTaskItemSummariesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/task-items/summaries`,
+          params: {
+            assignee_id: queryArg.assigneeId,
+            assignment_id: queryArg.assignmentId,
+            cursor: queryArg.cursor,
+            end_date: queryArg.endDate,
+            page_size: queryArg.pageSize,
+            site_id: queryArg.siteId,
+            start_date: queryArg.startDate,
+            state: queryArg.state,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["task-items"],
+      }),
+      listTaskTemplates: build.query<
+        ListTaskTemplatesApiResponse,
+        ListTaskTemplatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/task-templates`,
+          params: {
+            cursor: queryArg.cursor,
+            page_size: queryArg.pageSize,
+          },
+        }),
+        providesTags: ["task-templates"],
+      }),
+      createTaskTemplate: build.mutation<
+        CreateTaskTemplateApiResponse,
+        CreateTaskTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/task-templates`,
+          method: "POST",
+          body: queryArg.taskTemplateRequest,
+        }),
+        invalidatesTags: ["task-templates"],
+      }),
+      getTaskTemplate: build.query<
+        GetTaskTemplateApiResponse,
+        GetTaskTemplateApiArg
+      >({
+        query: (queryArg) => ({ url: `/task-templates/${queryArg.id}` }),
+        providesTags: ["task-templates"],
+      }),
+      updateTaskTemplate: build.mutation<
+        UpdateTaskTemplateApiResponse,
+        UpdateTaskTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/task-templates/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedTaskTemplateRequest,
+        }),
+        invalidatesTags: ["task-templates"],
+      }),
+      deleteTaskTemplate: build.mutation<
+        DeleteTaskTemplateApiResponse,
+        DeleteTaskTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/task-templates/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["task-templates"],
+      }),
       listTimezones: build.query<ListTimezonesApiResponse, ListTimezonesApiArg>(
         {
           query: () => ({ url: `/timezones` }),
@@ -622,6 +843,19 @@ export type RequestPasswordResetApiArg = {
 export type ConfirmPasswordResetApiResponse = unknown;
 export type ConfirmPasswordResetApiArg = {
   passwordResetConfirmationRequest: PasswordResetConfirmationRequest;
+};
+export type ListChecklistEventsApiResponse =
+  /** status 200  */ PaginatedChecklistEventList;
+export type ListChecklistEventsApiArg = {
+  checklistItemId?: string;
+  cursor?: string;
+  pageSize?: number;
+};
+export type CreateChecklistEventApiResponse =
+  | /** status 200 The id is already stored. */ ChecklistEvent
+  | /** status 201  */ ChecklistEvent;
+export type CreateChecklistEventApiArg = {
+  checklistEventRequest: ChecklistEventRequest;
 };
 export type ListCombinedReportsApiResponse =
   /** status 200  */ PaginatedCombinedReportList;
@@ -897,6 +1131,101 @@ export type UpdateSiteApiArg = {
   id: string;
   patchedSiteRequest: PatchedSiteRequest;
 };
+export type ListTaskAssignmentsApiResponse =
+  /** status 200  */ PaginatedTaskAssignmentList;
+export type ListTaskAssignmentsApiArg = {
+  cursor?: string;
+  pageSize?: number;
+};
+export type CreateTaskAssignmentApiResponse = /** status 201  */ TaskAssignment;
+export type CreateTaskAssignmentApiArg = {
+  taskAssignmentRequest: TaskAssignmentRequest;
+};
+export type GetTaskAssignmentApiResponse = /** status 200  */ TaskAssignment;
+export type GetTaskAssignmentApiArg = {
+  id: string;
+};
+export type UpdateTaskAssignmentApiResponse = /** status 200  */ TaskAssignment;
+export type UpdateTaskAssignmentApiArg = {
+  id: string;
+  patchedTaskAssignmentRequest: PatchedTaskAssignmentRequest;
+};
+export type RemindTaskAssigneesApiResponse = /** status 200  */ ReminderResult;
+export type RemindTaskAssigneesApiArg = {
+  id: string;
+  assignmentReminderRequest: AssignmentReminderRequest;
+};
+export type StopTaskAssignmentApiResponse = /** status 200  */ TaskAssignment;
+export type StopTaskAssignmentApiArg = {
+  id: string;
+};
+export type ListTaskItemsApiResponse = /** status 200  */ PaginatedTaskItemList;
+export type ListTaskItemsApiArg = {
+  assigneeId?: string;
+  assignmentId?: string;
+  cursor?: string;
+  endDate?: string;
+  pageSize?: number;
+  siteId?: string;
+  startDate?: string;
+  state?: "done" | "missed" | "overdue" | "todo";
+  status?: "done" | "todo";
+};
+export type GetTaskItemApiResponse = /** status 200  */ TaskItem;
+export type GetTaskItemApiArg = {
+  id: string;
+};
+export type RemindTaskAssigneeApiResponse = /** status 200  */ ReminderResult;
+export type RemindTaskAssigneeApiArg = {
+  id: string;
+};
+export type GetTaskBoardApiResponse = /** status 200  */ TaskBoard;
+export type GetTaskBoardApiArg = {
+  assigneeId?: string;
+  date?: string;
+  siteId?: string;
+};
+export type GetTaskCompletionApiResponse = /** status 200  */ TaskCompletion;
+export type GetTaskCompletionApiArg = {
+  assignmentId: string;
+  endDate?: string;
+};
+export type ListTaskItemSummariesApiResponse =
+  /** status 200  */ PaginatedTaskItemSummaryList;
+export type ListTaskItemSummariesApiArg = {
+  assigneeId?: string;
+  assignmentId?: string;
+  cursor?: string;
+  endDate?: string;
+  pageSize?: number;
+  siteId?: string;
+  startDate?: string;
+  state?: "done" | "missed" | "overdue" | "todo";
+  status?: "done" | "todo";
+};
+export type ListTaskTemplatesApiResponse =
+  /** status 200  */ PaginatedTaskTemplateList;
+export type ListTaskTemplatesApiArg = {
+  cursor?: string;
+  pageSize?: number;
+};
+export type CreateTaskTemplateApiResponse = /** status 201  */ TaskTemplate;
+export type CreateTaskTemplateApiArg = {
+  taskTemplateRequest: TaskTemplateRequest;
+};
+export type GetTaskTemplateApiResponse = /** status 200  */ TaskTemplate;
+export type GetTaskTemplateApiArg = {
+  id: string;
+};
+export type UpdateTaskTemplateApiResponse = /** status 200  */ TaskTemplate;
+export type UpdateTaskTemplateApiArg = {
+  id: string;
+  patchedTaskTemplateRequest: PatchedTaskTemplateRequest;
+};
+export type DeleteTaskTemplateApiResponse = unknown;
+export type DeleteTaskTemplateApiArg = {
+  id: string;
+};
 export type ListTimezonesApiResponse = /** status 200  */ TimezoneList;
 export type ListTimezonesApiArg = void;
 export type Profile = {
@@ -957,6 +1286,26 @@ export type PasswordResetConfirmationRequest = {
   email: string;
   code: string;
   password: string;
+};
+export type ChecklistEvent = {
+  id: string;
+  checklist_item_id: string;
+  done: boolean;
+  at: string;
+  note: string;
+  photo_id: string | null;
+};
+export type PaginatedChecklistEventList = {
+  results: ChecklistEvent[];
+  next: string | null;
+};
+export type ChecklistEventRequest = {
+  id: string;
+  checklist_item_id: string;
+  done: boolean;
+  at: string;
+  note?: string;
+  photo_id?: string | null;
 };
 export type DailyReport = {
   id: string;
@@ -1350,6 +1699,182 @@ export type PatchedSiteRequest = {
   manager_ids?: string[];
   active?: boolean;
 };
+export type ChecklistDefinition = {
+  text: string;
+  requires_photo: boolean;
+};
+export type TaskAssignee = {
+  id: string;
+  name: string;
+};
+export type TaskAssignment = {
+  id: string;
+  title: string;
+  description: string;
+  checklist: ChecklistDefinition[];
+  reminder_time: string | null;
+  /** 0 is Monday. Empty for a one-off task. */
+  repeat_weekdays: number[];
+  /** The due date, or the first date of a repeating task. */
+  due_on: string;
+  end_date: string | null;
+  assignee_ids: string[];
+  assignees: TaskAssignee[];
+  site_id: string | null;
+  site_name: string | null;
+  stopped_at: string | null;
+};
+export type PaginatedTaskAssignmentList = {
+  results: TaskAssignment[];
+  next: string | null;
+};
+export type ChecklistDefinitionRequest = {
+  text: string;
+  requires_photo?: boolean;
+};
+export type TaskAssignmentRequest = {
+  title: string;
+  description?: string;
+  checklist?: ChecklistDefinitionRequest[];
+  reminder_time?: string | null;
+  /** 0 is Monday. Empty for a one-off task. */
+  repeat_weekdays?: number[];
+  /** The due date, or the first date of a repeating task. */
+  due_on: string;
+  end_date?: string | null;
+  assignee_ids?: string[];
+  site_id?: string | null;
+};
+export type PatchedTaskAssignmentRequest = {
+  title?: string;
+  description?: string;
+  checklist?: ChecklistDefinitionRequest[];
+  reminder_time?: string | null;
+  /** 0 is Monday. Empty for a one-off task. */
+  repeat_weekdays?: number[];
+  /** The due date, or the first date of a repeating task. */
+  due_on?: string;
+  end_date?: string | null;
+  assignee_ids?: string[];
+  site_id?: string | null;
+};
+export type ReminderResult = {
+  reminded_count: number;
+};
+export type AssignmentReminderRequest = {
+  due_on: string;
+};
+export type ChecklistItem = {
+  id: string;
+  text: string;
+  requires_photo: boolean;
+  done: boolean;
+  latest_event: ChecklistEvent | null;
+};
+export type TaskItem = {
+  id: string;
+  assignment_id: string;
+  assignee_id: string;
+  assignee_name: string;
+  title: string;
+  due_on: string;
+  site_id: string | null;
+  site_name: string | null;
+  is_repeating: boolean;
+  is_cancelled: boolean;
+  status: "todo" | "done";
+  item_count: number;
+  done_count: number;
+  completed_at: string | null;
+  description: string;
+  assigned_by_name: string;
+  reminder_time: string | null;
+  repeat_weekdays: number[];
+  checklist: ChecklistItem[];
+  replaced_checklist: ChecklistItem[];
+};
+export type PaginatedTaskItemList = {
+  results: TaskItem[];
+  next: string | null;
+};
+export type TaskCounts = {
+  done: number;
+  todo: number;
+  overdue: number;
+  missed: number;
+};
+export type TaskItemSummary = {
+  id: string;
+  assignment_id: string;
+  assignee_id: string;
+  assignee_name: string;
+  title: string;
+  due_on: string;
+  site_id: string | null;
+  site_name: string | null;
+  is_repeating: boolean;
+  is_cancelled: boolean;
+  status: "todo" | "done";
+  item_count: number;
+  done_count: number;
+  completed_at: string | null;
+};
+export type TaskBoardAssignment = {
+  assignee_count: number;
+  finished_count: number;
+  assignment_id: string;
+  title: string;
+  is_repeating: boolean;
+  site_name: string | null;
+};
+export type TaskBoard = {
+  date: string;
+  counts: TaskCounts;
+  /** The most recent few; counts.overdue is the total. */
+  overdue_items: TaskItemSummary[];
+  assignments: TaskBoardAssignment[];
+};
+export type TaskCompletionDay = {
+  assignee_count: number;
+  finished_count: number;
+  due_on: string;
+};
+export type TaskCompletion = {
+  days: TaskCompletionDay[];
+};
+export type PaginatedTaskItemSummaryList = {
+  results: TaskItemSummary[];
+  next: string | null;
+};
+export type TaskTemplate = {
+  id: string;
+  title: string;
+  description: string;
+  checklist: ChecklistDefinition[];
+  reminder_time: string | null;
+  /** 0 is Monday. Empty for a one-off task. */
+  repeat_weekdays: number[];
+};
+export type PaginatedTaskTemplateList = {
+  results: TaskTemplate[];
+  next: string | null;
+};
+export type TaskTemplateRequest = {
+  title: string;
+  description?: string;
+  checklist?: ChecklistDefinitionRequest[];
+  reminder_time?: string | null;
+  /** 0 is Monday. Empty for a one-off task. */
+  repeat_weekdays?: number[];
+};
+export type PatchedTaskTemplateRequest = {
+  title?: string;
+  description?: string;
+  checklist?: ChecklistDefinitionRequest[];
+  reminder_time?: string | null;
+  /** 0 is Monday. Empty for a one-off task. */
+  repeat_weekdays?: number[];
+};
 export type TimezoneList = {
   names: string[];
 };
@@ -1359,6 +1884,8 @@ export const {
   useChangePasswordMutation,
   useRequestPasswordResetMutation,
   useConfirmPasswordResetMutation,
+  useListChecklistEventsQuery,
+  useCreateChecklistEventMutation,
   useListCombinedReportsQuery,
   useCreateCombinedReportMutation,
   useGetCombinedReportQuery,
@@ -1414,5 +1941,22 @@ export const {
   useCreateSiteMutation,
   useGetSiteQuery,
   useUpdateSiteMutation,
+  useListTaskAssignmentsQuery,
+  useCreateTaskAssignmentMutation,
+  useGetTaskAssignmentQuery,
+  useUpdateTaskAssignmentMutation,
+  useRemindTaskAssigneesMutation,
+  useStopTaskAssignmentMutation,
+  useListTaskItemsQuery,
+  useGetTaskItemQuery,
+  useRemindTaskAssigneeMutation,
+  useGetTaskBoardQuery,
+  useGetTaskCompletionQuery,
+  useListTaskItemSummariesQuery,
+  useListTaskTemplatesQuery,
+  useCreateTaskTemplateMutation,
+  useGetTaskTemplateQuery,
+  useUpdateTaskTemplateMutation,
+  useDeleteTaskTemplateMutation,
   useListTimezonesQuery,
 } = injectedRtkApi;

@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from shiftpin.checklists.views.assignments import TaskAssignmentViewSet, TaskTemplateViewSet
+from shiftpin.checklists.views.task_items import ChecklistEventViewSet, TaskItemViewSet
+from shiftpin.core.routers import build_router
 
-urlpatterns: list[URLPattern] = []
+router = build_router()
+router.register("task-assignments", TaskAssignmentViewSet)
+router.register("task-templates", TaskTemplateViewSet)
+router.register("task-items", TaskItemViewSet)
+router.register("checklist-events", ChecklistEventViewSet)
+
+urlpatterns = router.urls
