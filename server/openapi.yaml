@@ -1098,6 +1098,181 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /leave-requests:
+    get:
+      operationId: listLeaveRequests
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - approved
+          - declined
+          - pending
+          - withdrawn
+      - in: query
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - leave-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLeaveRequestList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createLeaveRequest
+      tags:
+      - leave-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeaveRequestRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /leave-requests/{id}:
+    get:
+      operationId: getLeaveRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - leave-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /leave-requests/{id}/approve:
+    post:
+      operationId: approveLeaveRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - leave-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeaveReviewRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /leave-requests/{id}/decline:
+    post:
+      operationId: declineLeaveRequest
+      description: Decline a pending request, or cancel approved leave.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - leave-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeaveReviewRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /leave-requests/{id}/withdraw:
+    post:
+      operationId: withdrawLeaveRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - leave-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /licences:
     get:
       operationId: listLicences
@@ -1401,6 +1576,256 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /shifts:
+    get:
+      operationId: listShifts
+      description: |-
+        Date filters match the day on which a shift starts.
+
+        Deleting a published shift cancels it. Changing its user or site cancels it and returns a new
+        shift.
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+        description: True omits cancelled shifts.
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: leave_request_id
+        schema:
+          type: string
+          format: uuid
+        description: The shifts that this leave request overlaps.
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - cancelled
+          - draft
+          - published
+      - in: query
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - shifts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedShiftList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createShift
+      description: |-
+        Date filters match the day on which a shift starts.
+
+        Deleting a published shift cancels it. Changing its user or site cancels it and returns a new
+        shift.
+      tags:
+      - shifts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShiftRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shift'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /shifts/{id}:
+    get:
+      operationId: getShift
+      description: |-
+        Date filters match the day on which a shift starts.
+
+        Deleting a published shift cancels it. Changing its user or site cancels it and returns a new
+        shift.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - shifts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shift'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateShift
+      description: |-
+        Date filters match the day on which a shift starts.
+
+        Deleting a published shift cancels it. Changing its user or site cancels it and returns a new
+        shift.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - shifts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedShiftRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shift'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteShift
+      description: |-
+        Date filters match the day on which a shift starts.
+
+        Deleting a published shift cancels it. Changing its user or site cancels it and returns a new
+        shift.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - shifts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /shifts/bulk-create:
+    post:
+      operationId: bulkCreateShifts
+      description: Create one shift for each user on each date, or none if any would
+        overlap.
+      tags:
+      - shifts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShiftBatchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedShifts'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /shifts/copy-week:
+    post:
+      operationId: copyWeek
+      description: Copy 7 days of shifts as drafts at the same local times.
+      tags:
+      - shifts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CopyWeekRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CopyWeekResult'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /shifts/publish-week:
+    post:
+      operationId: publishWeek
+      description: Publish 7 days of drafts, with one notification for each employee.
+      tags:
+      - shifts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PublishWeekRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublishWeekResult'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -2402,6 +2827,47 @@ components:
       - late_grace_min
       - name
       - timezone
+    CopyWeekRequest:
+      type: object
+      properties:
+        site_id:
+          type: string
+          format: uuid
+        user_id:
+          type: string
+          format: uuid
+        source_start_date:
+          type: string
+          format: date
+        target_start_date:
+          type: string
+          format: date
+      required:
+      - source_start_date
+      - target_start_date
+    CopyWeekResult:
+      type: object
+      properties:
+        created_shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shift'
+        skipped_shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedShift'
+      required:
+      - created_shifts
+      - skipped_shifts
+    CreatedShifts:
+      type: object
+      properties:
+        created_shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shift'
+      required:
+      - created_shifts
     DailyReport:
       type: object
       properties:
@@ -3044,6 +3510,102 @@ components:
       required:
       - job_id
       - name
+    LeaveRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        user_id:
+          type: string
+          format: uuid
+          description: Defaults to the caller. Only an admin may name someone else.
+        user_name:
+          type: string
+        type:
+          enum:
+          - annual
+          - sick
+          - unpaid
+          - other
+          type: string
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          description: Inclusive.
+        note:
+          type: string
+          maxLength: 1000
+        status:
+          enum:
+          - pending
+          - approved
+          - declined
+          - withdrawn
+          type: string
+        reviewer_name:
+          type: string
+          nullable: true
+        reviewed_at:
+          type: string
+          format: date-time
+          nullable: true
+        review_comment:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - end_date
+      - id
+      - note
+      - review_comment
+      - reviewed_at
+      - reviewer_name
+      - start_date
+      - status
+      - type
+      - user_id
+      - user_name
+    LeaveRequestRequest:
+      type: object
+      properties:
+        user_id:
+          type: string
+          format: uuid
+          description: Defaults to the caller. Only an admin may name someone else.
+        type:
+          enum:
+          - annual
+          - sick
+          - unpaid
+          - other
+          type: string
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          description: Inclusive.
+        note:
+          type: string
+          maxLength: 1000
+      required:
+      - end_date
+      - start_date
+      - type
+    LeaveReviewRequest:
+      type: object
+      properties:
+        review_comment:
+          type: string
+          default: ''
+          maxLength: 1000
     Licence:
       type: object
       description: The scan is null, except for the holder and admins.
@@ -3285,6 +3847,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedLeaveRequestList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaveRequest'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedLicenceList:
       type: object
       required:
@@ -3295,6 +3871,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Licence'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedShiftList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shift'
         next:
           type: string
           format: uri
@@ -3574,6 +4164,41 @@ components:
           - en
           - es
           type: string
+    PatchedShiftRequest:
+      type: object
+      description: One employee's scheduled time at one site.
+      properties:
+        user_id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - draft
+          - published
+          - cancelled
+          type: string
+        reminder_min:
+          type: integer
+          maximum: 1440
+          minimum: 0
+          nullable: true
+          description: Minutes before the start; null sends no reminder.
+        note:
+          type: string
+          maxLength: 1000
     PatchedSiteDocumentRequest:
       type: object
       properties:
@@ -3741,6 +4366,27 @@ components:
       - photo_id
       - role
       - subcontractor_company
+    PublishWeekRequest:
+      type: object
+      properties:
+        site_id:
+          type: string
+          format: uuid
+        user_id:
+          type: string
+          format: uuid
+        start_date:
+          type: string
+          format: date
+      required:
+      - start_date
+    PublishWeekResult:
+      type: object
+      properties:
+        published_count:
+          type: integer
+      required:
+      - published_count
     ReminderResult:
       type: object
       properties:
@@ -3770,6 +4416,159 @@ components:
       - role
       - token
       - user
+    Shift:
+      type: object
+      description: One employee's scheduled time at one site.
+      properties:
+        id:
+          type: string
+          format: uuid
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        site_id:
+          type: string
+          format: uuid
+        site_name:
+          type: string
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        job_name:
+          type: string
+          nullable: true
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - draft
+          - published
+          - cancelled
+          type: string
+        reminder_min:
+          type: integer
+          maximum: 1440
+          minimum: 0
+          nullable: true
+          description: Minutes before the start; null sends no reminder.
+        note:
+          type: string
+          maxLength: 1000
+        is_on_leave:
+          type: boolean
+          description: Whether the shift overlaps the employee's approved leave.
+      required:
+      - end
+      - id
+      - is_on_leave
+      - job_id
+      - job_name
+      - note
+      - reminder_min
+      - site_id
+      - site_name
+      - start
+      - status
+      - user_id
+      - user_name
+    ShiftBatchRequest:
+      type: object
+      description: One shift for each user on each date, with times in the company's
+        time zone.
+      properties:
+        user_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 62
+        start_time:
+          type: string
+          format: time
+        end_time:
+          type: string
+          format: time
+          description: On the next day unless it is after start_time.
+        site_id:
+          type: string
+          format: uuid
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - draft
+          - published
+          - cancelled
+          type: string
+        reminder_min:
+          type: integer
+          maximum: 1440
+          minimum: 0
+          nullable: true
+          description: Minutes before the start; null sends no reminder.
+        note:
+          type: string
+          maxLength: 1000
+      required:
+      - dates
+      - end_time
+      - site_id
+      - start_time
+      - user_ids
+    ShiftRequest:
+      type: object
+      description: One employee's scheduled time at one site.
+      properties:
+        user_id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - draft
+          - published
+          - cancelled
+          type: string
+        reminder_min:
+          type: integer
+          maximum: 1440
+          minimum: 0
+          nullable: true
+          description: Minutes before the start; null sends no reminder.
+        note:
+          type: string
+          maxLength: 1000
+      required:
+      - end
+      - site_id
+      - start
+      - user_id
     SignInRequest:
       type: object
       properties:
@@ -3917,6 +4716,38 @@ components:
       - lng
       - name
       - radius_m
+    SkippedShift:
+      type: object
+      description: A copy that was not created; `start` and `end` are in the target
+        week.
+      properties:
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        site_name:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        reason:
+          enum:
+          - overlap
+          - inactive_employee
+          - archived_site
+          - invalid_duration
+          type: string
+      required:
+      - end
+      - reason
+      - site_name
+      - start
+      - user_id
+      - user_name
     TaskAssignee:
       type: object
       properties:

@@ -51,6 +51,7 @@ export const test = baseTest.extend<Fixtures>({
             collectErrors(context, errors)
             await context.addInitScript((apiBaseUrl) => {
                 localStorage.setItem('preview.apiBaseUrl', apiBaseUrl)
+                localStorage.setItem('preview.isPanelHidden', 'true')
             }, API_BASE_URL)
 
             const page = await context.newPage()

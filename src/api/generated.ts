@@ -12,9 +12,11 @@ export const addTagTypes = [
   "incidents",
   "job-tasks",
   "jobs",
+  "leave-requests",
   "licences",
   "me",
   "media",
+  "shifts",
   "site-documents",
   "sites",
   "task-assignments",
@@ -420,6 +422,73 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["jobs"],
       }),
+      listLeaveRequests: build.query<
+        ListLeaveRequestsApiResponse,
+        ListLeaveRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            end_date: queryArg.endDate,
+            page_size: queryArg.pageSize,
+            start_date: queryArg.startDate,
+            status: queryArg.status,
+            user_id: queryArg.userId,
+          },
+        }),
+        providesTags: ["leave-requests"],
+      }),
+      createLeaveRequest: build.mutation<
+        CreateLeaveRequestApiResponse,
+        CreateLeaveRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-requests`,
+          method: "POST",
+          body: queryArg.leaveRequestRequest,
+        }),
+        invalidatesTags: ["leave-requests"],
+      }),
+      getLeaveRequest: build.query<
+        GetLeaveRequestApiResponse,
+        GetLeaveRequestApiArg
+      >({
+        query: (queryArg) => ({ url: `/leave-requests/${queryArg.id}` }),
+        providesTags: ["leave-requests"],
+      }),
+      approveLeaveRequest: build.mutation<
+        ApproveLeaveRequestApiResponse,
+        ApproveLeaveRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-requests/${queryArg.id}/approve`,
+          method: "POST",
+          body: queryArg.leaveReviewRequest,
+        }),
+        invalidatesTags: ["leave-requests"],
+      }),
+      declineLeaveRequest: build.mutation<
+        DeclineLeaveRequestApiResponse,
+        DeclineLeaveRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-requests/${queryArg.id}/decline`,
+          method: "POST",
+          body: queryArg.leaveReviewRequest,
+        }),
+        invalidatesTags: ["leave-requests"],
+      }),
+      withdrawLeaveRequest: build.mutation<
+        WithdrawLeaveRequestApiResponse,
+        WithdrawLeaveRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-requests/${queryArg.id}/withdraw`,
+          method: "POST",
+        }),
+        invalidatesTags: ["leave-requests"],
+      }),
       listLicences: build.query<ListLicencesApiResponse, ListLicencesApiArg>({
         query: (queryArg) => ({
           url: `/licences`,
@@ -540,6 +609,77 @@ const injectedRtkApi = api
           providesTags: ["media"],
         },
       ),
+      listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts`,
+          params: {
+            active: queryArg.active,
+            cursor: queryArg.cursor,
+            end_date: queryArg.endDate,
+            leave_request_id: queryArg.leaveRequestId,
+            page_size: queryArg.pageSize,
+            site_id: queryArg.siteId,
+            start_date: queryArg.startDate,
+            status: queryArg.status,
+            user_id: queryArg.userId,
+          },
+        }),
+        providesTags: ["shifts"],
+      }),
+      createShift: build.mutation<CreateShiftApiResponse, CreateShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts`,
+          method: "POST",
+          body: queryArg.shiftRequest,
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      getShift: build.query<GetShiftApiResponse, GetShiftApiArg>({
+        query: (queryArg) => ({ url: `/shifts/${queryArg.id}` }),
+        providesTags: ["shifts"],
+      }),
+      updateShift: build.mutation<UpdateShiftApiResponse, UpdateShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedShiftRequest,
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      deleteShift: build.mutation<DeleteShiftApiResponse, DeleteShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      bulkCreateShifts: build.mutation<
+        BulkCreateShiftsApiResponse,
+        BulkCreateShiftsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shifts/bulk-create`,
+          method: "POST",
+          body: queryArg.shiftBatchRequest,
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      copyWeek: build.mutation<CopyWeekApiResponse, CopyWeekApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/copy-week`,
+          method: "POST",
+          body: queryArg.copyWeekRequest,
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      publishWeek: build.mutation<PublishWeekApiResponse, PublishWeekApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/publish-week`,
+          method: "POST",
+          body: queryArg.publishWeekRequest,
+        }),
+        invalidatesTags: ["shifts"],
+      }),
       listSiteDocuments: build.query<
         ListSiteDocumentsApiResponse,
         ListSiteDocumentsApiArg
@@ -1031,6 +1171,38 @@ export type UpdateJobApiArg = {
   id: string;
   patchedJobRequest: PatchedJobRequest;
 };
+export type ListLeaveRequestsApiResponse =
+  /** status 200  */ PaginatedLeaveRequestList;
+export type ListLeaveRequestsApiArg = {
+  cursor?: string;
+  endDate?: string;
+  pageSize?: number;
+  startDate?: string;
+  status?: "approved" | "declined" | "pending" | "withdrawn";
+  userId?: string;
+};
+export type CreateLeaveRequestApiResponse = /** status 201  */ LeaveRequest;
+export type CreateLeaveRequestApiArg = {
+  leaveRequestRequest: LeaveRequestRequest;
+};
+export type GetLeaveRequestApiResponse = /** status 200  */ LeaveRequest;
+export type GetLeaveRequestApiArg = {
+  id: string;
+};
+export type ApproveLeaveRequestApiResponse = /** status 200  */ LeaveRequest;
+export type ApproveLeaveRequestApiArg = {
+  id: string;
+  leaveReviewRequest: LeaveReviewRequest;
+};
+export type DeclineLeaveRequestApiResponse = /** status 200  */ LeaveRequest;
+export type DeclineLeaveRequestApiArg = {
+  id: string;
+  leaveReviewRequest: LeaveReviewRequest;
+};
+export type WithdrawLeaveRequestApiResponse = /** status 200  */ LeaveRequest;
+export type WithdrawLeaveRequestApiArg = {
+  id: string;
+};
 export type ListLicencesApiResponse = /** status 200  */ PaginatedLicenceList;
 export type ListLicencesApiArg = {
   cursor?: string;
@@ -1087,6 +1259,49 @@ export type UploadMediaApiArg = {
 export type DownloadMediaApiResponse = /** status 200  */ Blob;
 export type DownloadMediaApiArg = {
   id: string;
+};
+export type ListShiftsApiResponse = /** status 200  */ PaginatedShiftList;
+export type ListShiftsApiArg = {
+  /** True omits cancelled shifts. */
+  active?: boolean;
+  cursor?: string;
+  endDate?: string;
+  /** The shifts that this leave request overlaps. */
+  leaveRequestId?: string;
+  pageSize?: number;
+  siteId?: string;
+  startDate?: string;
+  status?: "cancelled" | "draft" | "published";
+  userId?: string;
+};
+export type CreateShiftApiResponse = /** status 201  */ Shift;
+export type CreateShiftApiArg = {
+  shiftRequest: ShiftRequest;
+};
+export type GetShiftApiResponse = /** status 200  */ Shift;
+export type GetShiftApiArg = {
+  id: string;
+};
+export type UpdateShiftApiResponse = /** status 200  */ Shift;
+export type UpdateShiftApiArg = {
+  id: string;
+  patchedShiftRequest: PatchedShiftRequest;
+};
+export type DeleteShiftApiResponse = unknown;
+export type DeleteShiftApiArg = {
+  id: string;
+};
+export type BulkCreateShiftsApiResponse = /** status 201  */ CreatedShifts;
+export type BulkCreateShiftsApiArg = {
+  shiftBatchRequest: ShiftBatchRequest;
+};
+export type CopyWeekApiResponse = /** status 200  */ CopyWeekResult;
+export type CopyWeekApiArg = {
+  copyWeekRequest: CopyWeekRequest;
+};
+export type PublishWeekApiResponse = /** status 200  */ PublishWeekResult;
+export type PublishWeekApiArg = {
+  publishWeekRequest: PublishWeekRequest;
 };
 export type ListSiteDocumentsApiResponse =
   /** status 200  */ PaginatedSiteDocumentList;
@@ -1588,6 +1803,38 @@ export type PatchedJobRequest = {
   name?: string;
   active?: boolean;
 };
+export type LeaveRequest = {
+  id: string;
+  /** Defaults to the caller. Only an admin may name someone else. */
+  user_id: string;
+  user_name: string;
+  type: "annual" | "sick" | "unpaid" | "other";
+  start_date: string;
+  /** Inclusive. */
+  end_date: string;
+  note: string;
+  status: "pending" | "approved" | "declined" | "withdrawn";
+  reviewer_name: string | null;
+  reviewed_at: string | null;
+  review_comment: string;
+  created_at: string;
+};
+export type PaginatedLeaveRequestList = {
+  results: LeaveRequest[];
+  next: string | null;
+};
+export type LeaveRequestRequest = {
+  /** Defaults to the caller. Only an admin may name someone else. */
+  user_id?: string;
+  type: "annual" | "sick" | "unpaid" | "other";
+  start_date: string;
+  /** Inclusive. */
+  end_date: string;
+  note?: string;
+};
+export type LeaveReviewRequest = {
+  review_comment?: string;
+};
 export type Licence = {
   id: string;
   user_id: string;
@@ -1641,6 +1888,92 @@ export type MediaFile = {
 export type MediaUploadRequest = {
   id: string;
   file: Blob;
+};
+export type Shift = {
+  id: string;
+  user_id: string;
+  user_name: string;
+  site_id: string;
+  site_name: string;
+  job_id: string | null;
+  job_name: string | null;
+  start: string;
+  end: string;
+  status: "draft" | "published" | "cancelled";
+  /** Minutes before the start; null sends no reminder. */
+  reminder_min: number | null;
+  note: string;
+  /** Whether the shift overlaps the employee's approved leave. */
+  is_on_leave: boolean;
+};
+export type PaginatedShiftList = {
+  results: Shift[];
+  next: string | null;
+};
+export type ShiftRequest = {
+  user_id: string;
+  site_id: string;
+  job_id?: string | null;
+  start: string;
+  end: string;
+  status?: "draft" | "published" | "cancelled";
+  /** Minutes before the start; null sends no reminder. */
+  reminder_min?: number | null;
+  note?: string;
+};
+export type PatchedShiftRequest = {
+  user_id?: string;
+  site_id?: string;
+  job_id?: string | null;
+  start?: string;
+  end?: string;
+  status?: "draft" | "published" | "cancelled";
+  /** Minutes before the start; null sends no reminder. */
+  reminder_min?: number | null;
+  note?: string;
+};
+export type CreatedShifts = {
+  created_shifts: Shift[];
+};
+export type ShiftBatchRequest = {
+  user_ids: string[];
+  dates: string[];
+  start_time: string;
+  /** On the next day unless it is after start_time. */
+  end_time: string;
+  site_id: string;
+  job_id?: string | null;
+  status?: "draft" | "published" | "cancelled";
+  /** Minutes before the start; null sends no reminder. */
+  reminder_min?: number | null;
+  note?: string;
+};
+export type SkippedShift = {
+  user_id: string;
+  user_name: string;
+  site_name: string;
+  start: string;
+  end: string;
+  reason:
+    "overlap" | "inactive_employee" | "archived_site" | "invalid_duration";
+};
+export type CopyWeekResult = {
+  created_shifts: Shift[];
+  skipped_shifts: SkippedShift[];
+};
+export type CopyWeekRequest = {
+  site_id?: string;
+  user_id?: string;
+  source_start_date: string;
+  target_start_date: string;
+};
+export type PublishWeekResult = {
+  published_count: number;
+};
+export type PublishWeekRequest = {
+  site_id?: string;
+  user_id?: string;
+  start_date: string;
 };
 export type SiteDocument = {
   id: string;
@@ -1919,6 +2252,12 @@ export const {
   useCreateJobMutation,
   useGetJobQuery,
   useUpdateJobMutation,
+  useListLeaveRequestsQuery,
+  useCreateLeaveRequestMutation,
+  useGetLeaveRequestQuery,
+  useApproveLeaveRequestMutation,
+  useDeclineLeaveRequestMutation,
+  useWithdrawLeaveRequestMutation,
   useListLicencesQuery,
   useCreateLicenceMutation,
   useGetLicenceQuery,
@@ -1932,6 +2271,14 @@ export const {
   useConfirmMobileChangeMutation,
   useUploadMediaMutation,
   useDownloadMediaQuery,
+  useListShiftsQuery,
+  useCreateShiftMutation,
+  useGetShiftQuery,
+  useUpdateShiftMutation,
+  useDeleteShiftMutation,
+  useBulkCreateShiftsMutation,
+  useCopyWeekMutation,
+  usePublishWeekMutation,
   useListSiteDocumentsQuery,
   useCreateSiteDocumentMutation,
   useGetSiteDocumentQuery,

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from shiftpin.core.routers import build_router
+from shiftpin.leave.views import LeaveRequestViewSet
 
-urlpatterns: list[URLPattern] = []
+router = build_router()
+router.register("leave-requests", LeaveRequestViewSet)
+
+urlpatterns = router.urls

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from shiftpin.core.routers import build_router
+from shiftpin.scheduling.views import ShiftViewSet
 
-urlpatterns: list[URLPattern] = []
+router = build_router()
+router.register("shifts", ShiftViewSet)
+
+urlpatterns = router.urls
