@@ -3,6 +3,140 @@ info:
   title: Shiftpin API
   version: 1.0.0
 paths:
+  /activity-events:
+    post:
+      operationId: createActivityEvent
+      tags:
+      - activity-events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActivityEventRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActivityEvent'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActivityEvent'
+          description: The id is already stored.
+        4XX:
+          $ref: '#/components/responses/Error'
+  /alerts:
+    get:
+      operationId: listAlerts
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: kind
+        schema:
+          type: string
+          enum:
+          - left_site
+          - missed_clock
+          - outside_fence
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: read
+        schema:
+          type: boolean
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - alerts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAlertList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /alerts/{id}/read:
+    post:
+      operationId: markAlertRead
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - alerts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /alerts/read-all:
+    post:
+      operationId: markAllAlertsRead
+      tags:
+      - alerts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /alerts/unread-count:
+    get:
+      operationId: getUnreadAlertCount
+      tags:
+      - alerts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadAlertCount'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /auth/login:
     post:
       operationId: signIn
@@ -150,6 +284,57 @@ paths:
               schema:
                 $ref: '#/components/schemas/ChecklistEvent'
           description: The id is already stored.
+        4XX:
+          $ref: '#/components/responses/Error'
+  /clock-events:
+    post:
+      operationId: createClockEvent
+      tags:
+      - clock-events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClockEventRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClockEvent'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClockEvent'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /clock-events/{id}:
+    get:
+      operationId: getClockEvent
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - clock-events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClockEvent'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
   /combined-reports:
@@ -1411,6 +1596,34 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /location-samples:
+    post:
+      operationId: createLocationSamples
+      tags:
+      - location-samples
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LocationSampleBatchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LocationSampleBatch'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LocationSampleBatch'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /me:
     get:
       operationId: getMe
@@ -1577,6 +1790,54 @@ paths:
                 type: string
                 format: binary
           description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /refused-clock-events:
+    get:
+      operationId: listRefusedClockEvents
+      description: Clock-ins that have no entry, each with its clock-outs.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      tags:
+      - refused-clock-events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRefusedClockEventList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /refused-clock-events/{id}/dismiss:
+    post:
+      operationId: dismissRefusedClockEvent
+      description: Take the event off the list. It stays stored.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - refused-clock-events
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           $ref: '#/components/responses/Error'
   /shifts:
@@ -2573,6 +2834,396 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /time-entries:
+    get:
+      operationId: listTimeEntries
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: flagged
+        schema:
+          type: boolean
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - approved
+          - open
+          - rejected
+          - submitted
+      - in: query
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTimeEntryList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createTimeEntry
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTimeEntryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /time-entries/{id}:
+    get:
+      operationId: getTimeEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateTimeEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTimeEntryEditRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /time-entries/{id}/approve:
+    post:
+      operationId: approveTimeEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExpectedVersionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /time-entries/{id}/reject:
+    post:
+      operationId: rejectTimeEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EntryRejectionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /time-entries/{id}/reopen:
+    post:
+      operationId: reopenTimeEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EntryReopeningRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /time-entries/{id}/revisions:
+    get:
+      operationId: listTimeEntryRevisions
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTimeEntryRevisionList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /time-entries/bulk-approve:
+    post:
+      operationId: approveTimeEntries
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkApprovalRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulkApprovalResult'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /time-entries/export:
+    get:
+      operationId: exportTimeEntries
+      description: Approved entries by default. Open and rejected entries are never
+        exported.
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: flagged
+        schema:
+          type: boolean
+      - in: query
+        name: group_by
+        schema:
+          enum:
+          - entry
+          - employee
+          - job
+          type: string
+          default: entry
+          minLength: 1
+      - in: query
+        name: include_submitted
+        schema:
+          type: boolean
+          default: false
+        description: Adds entries that wait for review to the approved ones.
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - approved
+          - open
+          - rejected
+          - submitted
+      - in: query
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /time-entries/summary:
+    get:
+      operationId: getTimeEntrySummary
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: flagged
+        schema:
+          type: boolean
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - approved
+          - open
+          - rejected
+          - submitted
+      - in: query
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntrySummary'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /timezones:
     get:
       operationId: listTimezones
@@ -2592,6 +3243,127 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    ActivityEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        kind:
+          enum:
+          - work
+          - break
+          type: string
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - at
+      - id
+      - job_id
+      - kind
+      - task_id
+    ActivityEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        in_event_id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        kind:
+          enum:
+          - work
+          - break
+          type: string
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - at
+      - id
+      - in_event_id
+      - kind
+    Alert:
+      type: object
+      description: A missed clock-in has a shift_id; every other alert has a time_entry_id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - outside_fence
+          - left_site
+          - missed_clock
+          type: string
+        at:
+          type: string
+          format: date-time
+        read:
+          type: boolean
+        resolved:
+          type: boolean
+        distance_m:
+          type: number
+          format: double
+          nullable: true
+        clock_event_type:
+          enum:
+          - in
+          - out
+          - null
+          type: string
+          nullable: true
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        site_id:
+          type: string
+          format: uuid
+        site_name:
+          type: string
+        shift_id:
+          type: string
+          format: uuid
+          nullable: true
+        time_entry_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - at
+      - clock_event_type
+      - distance_m
+      - id
+      - kind
+      - read
+      - resolved
+      - shift_id
+      - site_id
+      - site_name
+      - time_entry_id
+      - user_id
+      - user_name
     AssignmentReminderRequest:
       type: object
       properties:
@@ -2600,6 +3372,43 @@ components:
           format: date
       required:
       - due_on
+    BreakPeriod:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - end
+      - start
+    BulkApprovalRequest:
+      type: object
+      properties:
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryVersionRequest'
+      required:
+      - entries
+    BulkApprovalResult:
+      type: object
+      properties:
+        approved_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        skipped_entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedEntry'
+      required:
+      - approved_ids
+      - skipped_entries
     ChecklistDefinition:
       type: object
       properties:
@@ -2701,6 +3510,229 @@ components:
       - latest_event
       - requires_photo
       - text
+    ClockEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - in
+          - out
+          type: string
+        user_id:
+          type: string
+          format: uuid
+        time_entry_id:
+          type: string
+          format: uuid
+          nullable: true
+        in_event_id:
+          type: string
+          format: uuid
+          nullable: true
+        site_id:
+          type: string
+          format: uuid
+        shift_id:
+          type: string
+          format: uuid
+          nullable: true
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+        photo_id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        device_time:
+          type: string
+          format: date-time
+        received_at:
+          type: string
+          format: date-time
+        reported_end:
+          type: string
+          format: date-time
+          nullable: true
+        edit_reason:
+          type: string
+        note:
+          type: string
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        accuracy_m:
+          type: number
+          format: double
+          nullable: true
+        is_mocked:
+          type: boolean
+        geofence:
+          allOf:
+          - $ref: '#/components/schemas/Geofence'
+        distance_m:
+          type: number
+          format: double
+          nullable: true
+        inside_fence:
+          type: boolean
+          nullable: true
+        form_version_id:
+          type: string
+          format: uuid
+          nullable: true
+        form_answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/FormAnswer'
+        flags:
+          type: array
+          items:
+            enum:
+            - outside_fence
+            - no_location
+            - mock_location
+            - late_sync
+            - clock_skew
+            - left_site
+            - tracking_gap
+            - missing_clock_out
+            - long_break
+            - edited
+            - event_conflict
+            type: string
+        flag_details:
+          type: array
+          items:
+            $ref: '#/components/schemas/FlagDetail'
+      required:
+      - accuracy_m
+      - at
+      - device_time
+      - distance_m
+      - edit_reason
+      - flag_details
+      - flags
+      - form_answers
+      - form_version_id
+      - geofence
+      - id
+      - in_event_id
+      - inside_fence
+      - is_mocked
+      - job_id
+      - lat
+      - lng
+      - note
+      - photo_id
+      - received_at
+      - reported_end
+      - shift_id
+      - site_id
+      - task_id
+      - time_entry_id
+      - type
+      - user_id
+    ClockEventRequest:
+      type: object
+      properties:
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - in
+          - out
+          type: string
+        at:
+          type: string
+          format: date-time
+        device_time:
+          type: string
+          format: date-time
+        photo_id:
+          type: string
+          format: uuid
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracy_m:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        is_mocked:
+          type: boolean
+        shift_id:
+          type: string
+          format: uuid
+          nullable: true
+        form_version_id:
+          type: string
+          format: uuid
+          nullable: true
+        form_answers:
+          type: object
+          additionalProperties:
+            oneOf:
+            - type: string
+            - type: number
+            - type: boolean
+            nullable: true
+        note:
+          type: string
+          maxLength: 1000
+        in_event_id:
+          type: string
+          format: uuid
+          nullable: true
+        reported_end:
+          type: string
+          format: date-time
+          nullable: true
+        edit_reason:
+          type: string
+          maxLength: 1000
+      required:
+      - accuracy_m
+      - at
+      - device_time
+      - id
+      - lat
+      - lng
+      - photo_id
+      - type
     CodeRequest:
       type: object
       properties:
@@ -2979,6 +4011,51 @@ components:
       - notes
       - signature_id
       - site_id
+    DailyTotal:
+      type: object
+      properties:
+        paid_minutes:
+          type: integer
+          description: Of submitted and approved entries.
+        approved_minutes:
+          type: integer
+        submitted_minutes:
+          type: integer
+        unflagged_minutes:
+          type: integer
+          description: Of submitted entries with no flag.
+        entry_count:
+          type: integer
+        open_count:
+          type: integer
+        submitted_count:
+          type: integer
+        approved_count:
+          type: integer
+        rejected_count:
+          type: integer
+        flagged_count:
+          type: integer
+          description: Submitted entries with a flag.
+        unflagged_count:
+          type: integer
+          description: Submitted entries with no flag.
+        date:
+          type: string
+          format: date
+      required:
+      - approved_count
+      - approved_minutes
+      - date
+      - entry_count
+      - flagged_count
+      - open_count
+      - paid_minutes
+      - rejected_count
+      - submitted_count
+      - submitted_minutes
+      - unflagged_count
+      - unflagged_minutes
     Device:
       type: object
       properties:
@@ -3160,6 +4237,231 @@ components:
       required:
       - email
       - name
+    EmployeeTotal:
+      type: object
+      properties:
+        paid_minutes:
+          type: integer
+          description: Of submitted and approved entries.
+        approved_minutes:
+          type: integer
+        submitted_minutes:
+          type: integer
+        unflagged_minutes:
+          type: integer
+          description: Of submitted entries with no flag.
+        entry_count:
+          type: integer
+        open_count:
+          type: integer
+        submitted_count:
+          type: integer
+        approved_count:
+          type: integer
+        rejected_count:
+          type: integer
+        flagged_count:
+          type: integer
+          description: Submitted entries with a flag.
+        unflagged_count:
+          type: integer
+          description: Submitted entries with no flag.
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+      required:
+      - approved_count
+      - approved_minutes
+      - entry_count
+      - flagged_count
+      - open_count
+      - paid_minutes
+      - rejected_count
+      - submitted_count
+      - submitted_minutes
+      - unflagged_count
+      - unflagged_minutes
+      - user_id
+      - user_name
+    EntryActivityEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        kind:
+          enum:
+          - work
+          - break
+          type: string
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        job_name:
+          type: string
+          nullable: true
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+        task_name:
+          type: string
+          nullable: true
+      required:
+      - at
+      - id
+      - job_id
+      - job_name
+      - kind
+      - task_id
+      - task_name
+    EntryEvidence:
+      type: object
+      properties:
+        geofence:
+          $ref: '#/components/schemas/Geofence'
+        clock_events:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClockEvent'
+        location_samples:
+          type: array
+          items:
+            $ref: '#/components/schemas/LocationSample'
+        breaks:
+          type: array
+          items:
+            $ref: '#/components/schemas/BreakPeriod'
+        off_site_periods:
+          type: array
+          items:
+            $ref: '#/components/schemas/OffSitePeriod'
+        late_minutes:
+          type: integer
+        early_leave_minutes:
+          type: integer
+      required:
+      - breaks
+      - clock_events
+      - early_leave_minutes
+      - geofence
+      - late_minutes
+      - location_samples
+      - off_site_periods
+    EntryRejectionRequest:
+      type: object
+      properties:
+        expected_updated_at:
+          type: string
+          format: date-time
+          description: The request gets 409 if the entry's updated_at differs.
+        review_comment:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - review_comment
+    EntryReopeningRequest:
+      type: object
+      properties:
+        expected_updated_at:
+          type: string
+          format: date-time
+          description: The request gets 409 if the entry's updated_at differs.
+        edit_reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - edit_reason
+    EntryValues:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+          nullable: true
+        break_minutes:
+          type: integer
+        paid_minutes:
+          type: integer
+        status:
+          enum:
+          - open
+          - submitted
+          - approved
+          - rejected
+          type: string
+        site_name:
+          type: string
+        job_name:
+          type: string
+          nullable: true
+        task_name:
+          type: string
+          nullable: true
+      required:
+      - break_minutes
+      - end
+      - job_name
+      - paid_minutes
+      - site_name
+      - start
+      - status
+      - task_name
+    EntryVersionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        expected_updated_at:
+          type: string
+          format: date-time
+      required:
+      - expected_updated_at
+      - id
+    ExpectedVersionRequest:
+      type: object
+      properties:
+        expected_updated_at:
+          type: string
+          format: date-time
+          description: The request gets 409 if the entry's updated_at differs.
+    FlagDetail:
+      type: object
+      properties:
+        flag:
+          enum:
+          - outside_fence
+          - no_location
+          - mock_location
+          - late_sync
+          - clock_skew
+          - left_site
+          - tracking_gap
+          - missing_clock_out
+          - long_break
+          - edited
+          - event_conflict
+          type: string
+        value:
+          type: integer
+          nullable: true
+          description: Metres for outside_fence, else minutes. clock_skew is negative
+            when behind.
+      required:
+      - flag
+      - value
     Form:
       type: object
       properties:
@@ -3191,6 +4493,34 @@ components:
       - name
       - site_ids
       - version_id
+    FormAnswer:
+      type: object
+      description: An answer with the label that was shown. A photo's `value` is a
+        media id.
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        type:
+          enum:
+          - text
+          - number
+          - yes_no
+          - choice
+          - photo
+          type: string
+        value:
+          oneOf:
+          - type: string
+          - type: number
+          - type: boolean
+          nullable: true
+      required:
+      - key
+      - label
+      - type
+      - value
     FormField:
       type: object
       properties:
@@ -3280,6 +4610,21 @@ components:
       required:
       - fields
       - name
+    Geofence:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        radius_m:
+          type: integer
+      required:
+      - lat
+      - lng
+      - radius_m
     ImportRow:
       type: object
       properties:
@@ -3675,6 +5020,103 @@ components:
       - expires_on
       - title
       - user_id
+    LocationSample:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracy_m:
+          type: number
+          format: double
+          minimum: 0
+        is_mocked:
+          type: boolean
+        distance_m:
+          type: number
+          format: double
+        inside_fence:
+          type: boolean
+          nullable: true
+          description: Null if too coarse to tell.
+      required:
+      - accuracy_m
+      - at
+      - distance_m
+      - id
+      - inside_fence
+      - is_mocked
+      - lat
+      - lng
+    LocationSampleBatch:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Every id received, including those of samples discarded as
+            outside work time.
+      required:
+      - ids
+    LocationSampleBatchRequest:
+      type: object
+      properties:
+        samples:
+          type: array
+          items:
+            $ref: '#/components/schemas/LocationSampleRequest'
+      required:
+      - samples
+    LocationSampleRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        in_event_id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracy_m:
+          type: number
+          format: double
+          minimum: 0
+        is_mocked:
+          type: boolean
+      required:
+      - accuracy_m
+      - at
+      - id
+      - in_event_id
+      - lat
+      - lng
     MediaFile:
       type: object
       properties:
@@ -3735,6 +5177,76 @@ components:
           minLength: 1
       required:
       - mobile
+    NewTimeEntryRequest:
+      type: object
+      properties:
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+        user_id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        break_minutes:
+          type: integer
+          minimum: 0
+        edit_reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        in_event_id:
+          type: string
+          format: uuid
+          description: A refused clock-in to attach, with its clock-out.
+      required:
+      - edit_reason
+      - end
+      - site_id
+      - start
+      - user_id
+    OffSitePeriod:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        max_distance_m:
+          type: number
+          format: double
+      required:
+      - end
+      - max_distance_m
+      - start
+    PaginatedAlertList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Alert'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedChecklistEventList:
       type: object
       required:
@@ -3875,6 +5387,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedRefusedClockEventList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RefusedClockEvent'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedShiftList:
       type: object
       required:
@@ -3969,6 +5495,34 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/TaskTemplate'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedTimeEntryList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeEntry'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedTimeEntryRevisionList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeEntryRevision'
         next:
           type: string
           format: uri
@@ -4315,6 +5869,38 @@ components:
             minimum: 0
           description: 0 is Monday. Empty for a one-off task.
           maxItems: 7
+    PatchedTimeEntryEditRequest:
+      type: object
+      description: edit_reason is required. An end closes an open entry.
+      properties:
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+        expected_updated_at:
+          type: string
+          format: date-time
+          description: The request gets 409 if the entry's updated_at differs.
+        site_id:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        break_minutes:
+          type: integer
+          minimum: 0
+        edit_reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
     Profile:
       type: object
       properties:
@@ -4387,6 +5973,161 @@ components:
           type: integer
       required:
       - published_count
+    RefusedClockEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - in
+          - out
+          type: string
+        user_id:
+          type: string
+          format: uuid
+        time_entry_id:
+          type: string
+          format: uuid
+          nullable: true
+        in_event_id:
+          type: string
+          format: uuid
+          nullable: true
+        site_id:
+          type: string
+          format: uuid
+        shift_id:
+          type: string
+          format: uuid
+          nullable: true
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+        photo_id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        device_time:
+          type: string
+          format: date-time
+        received_at:
+          type: string
+          format: date-time
+        reported_end:
+          type: string
+          format: date-time
+          nullable: true
+        edit_reason:
+          type: string
+        note:
+          type: string
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        accuracy_m:
+          type: number
+          format: double
+          nullable: true
+        is_mocked:
+          type: boolean
+        geofence:
+          allOf:
+          - $ref: '#/components/schemas/Geofence'
+        distance_m:
+          type: number
+          format: double
+          nullable: true
+        inside_fence:
+          type: boolean
+          nullable: true
+        form_version_id:
+          type: string
+          format: uuid
+          nullable: true
+        form_answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/FormAnswer'
+        flags:
+          type: array
+          items:
+            enum:
+            - outside_fence
+            - no_location
+            - mock_location
+            - late_sync
+            - clock_skew
+            - left_site
+            - tracking_gap
+            - missing_clock_out
+            - long_break
+            - edited
+            - event_conflict
+            type: string
+        flag_details:
+          type: array
+          items:
+            $ref: '#/components/schemas/FlagDetail'
+        user_name:
+          type: string
+        site_name:
+          type: string
+        refusal_code:
+          enum:
+          - already_clocked_in
+          - entry_overlap
+          - clock_in_refused
+          type: string
+        out_events:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClockEvent'
+      required:
+      - accuracy_m
+      - at
+      - device_time
+      - distance_m
+      - edit_reason
+      - flag_details
+      - flags
+      - form_answers
+      - form_version_id
+      - geofence
+      - id
+      - in_event_id
+      - inside_fence
+      - is_mocked
+      - job_id
+      - lat
+      - lng
+      - note
+      - out_events
+      - photo_id
+      - received_at
+      - refusal_code
+      - reported_end
+      - shift_id
+      - site_id
+      - site_name
+      - task_id
+      - time_entry_id
+      - type
+      - user_id
+      - user_name
     ReminderResult:
       type: object
       properties:
@@ -4716,6 +6457,20 @@ components:
       - lng
       - name
       - radius_m
+    SkippedEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        detail:
+          type: string
+      required:
+      - code
+      - detail
+      - id
     SkippedShift:
       type: object
       description: A copy that was not created; `start` and `end` are in the target
@@ -4748,6 +6503,34 @@ components:
       - start
       - user_id
       - user_name
+    TaskAllocation:
+      type: object
+      properties:
+        paid_minutes:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        job_name:
+          type: string
+          nullable: true
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+        task_name:
+          type: string
+          nullable: true
+      required:
+      - job_id
+      - job_name
+      - paid_minutes
+      - task_id
+      - task_name
     TaskAssignee:
       type: object
       properties:
@@ -5194,6 +6977,406 @@ components:
           maxItems: 7
       required:
       - title
+    TaskTotal:
+      type: object
+      properties:
+        site_id:
+          type: string
+          format: uuid
+        site_name:
+          type: string
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        job_name:
+          type: string
+          nullable: true
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+        task_name:
+          type: string
+          nullable: true
+        paid_minutes:
+          type: integer
+      required:
+      - job_id
+      - job_name
+      - paid_minutes
+      - site_id
+      - site_name
+      - task_id
+      - task_name
+    TimeEntry:
+      type: object
+      description: While an entry is open, its minutes are 0 and it has no task_totals.
+      properties:
+        id:
+          type: string
+          format: uuid
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        site_id:
+          type: string
+          format: uuid
+        site_name:
+          type: string
+        shift_id:
+          type: string
+          format: uuid
+          nullable: true
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        job_name:
+          type: string
+          nullable: true
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+        task_name:
+          type: string
+          nullable: true
+        in_event_id:
+          type: string
+          format: uuid
+          nullable: true
+        out_event_id:
+          type: string
+          format: uuid
+          nullable: true
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+          nullable: true
+        work_date:
+          type: string
+          format: date
+        status:
+          enum:
+          - open
+          - submitted
+          - approved
+          - rejected
+          type: string
+        minutes:
+          type: integer
+        break_minutes:
+          type: integer
+        paid_minutes:
+          type: integer
+        flags:
+          type: array
+          items:
+            enum:
+            - outside_fence
+            - no_location
+            - mock_location
+            - late_sync
+            - clock_skew
+            - left_site
+            - tracking_gap
+            - missing_clock_out
+            - long_break
+            - edited
+            - event_conflict
+            type: string
+        flag_details:
+          type: array
+          items:
+            $ref: '#/components/schemas/FlagDetail'
+        edited_by_id:
+          type: string
+          format: uuid
+          nullable: true
+        edit_reason:
+          type: string
+        review_comment:
+          type: string
+        updated_at:
+          type: string
+          format: date-time
+        activity_events:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryActivityEvent'
+        task_totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskAllocation'
+      required:
+      - activity_events
+      - break_minutes
+      - edit_reason
+      - edited_by_id
+      - end
+      - flag_details
+      - flags
+      - id
+      - in_event_id
+      - job_id
+      - job_name
+      - minutes
+      - out_event_id
+      - paid_minutes
+      - review_comment
+      - shift_id
+      - site_id
+      - site_name
+      - start
+      - status
+      - task_id
+      - task_name
+      - task_totals
+      - updated_at
+      - user_id
+      - user_name
+      - work_date
+    TimeEntryDetail:
+      type: object
+      description: While an entry is open, its minutes are 0 and it has no task_totals.
+      properties:
+        id:
+          type: string
+          format: uuid
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        site_id:
+          type: string
+          format: uuid
+        site_name:
+          type: string
+        shift_id:
+          type: string
+          format: uuid
+          nullable: true
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        job_name:
+          type: string
+          nullable: true
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+        task_name:
+          type: string
+          nullable: true
+        in_event_id:
+          type: string
+          format: uuid
+          nullable: true
+        out_event_id:
+          type: string
+          format: uuid
+          nullable: true
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+          nullable: true
+        work_date:
+          type: string
+          format: date
+        status:
+          enum:
+          - open
+          - submitted
+          - approved
+          - rejected
+          type: string
+        minutes:
+          type: integer
+        break_minutes:
+          type: integer
+        paid_minutes:
+          type: integer
+        flags:
+          type: array
+          items:
+            enum:
+            - outside_fence
+            - no_location
+            - mock_location
+            - late_sync
+            - clock_skew
+            - left_site
+            - tracking_gap
+            - missing_clock_out
+            - long_break
+            - edited
+            - event_conflict
+            type: string
+        flag_details:
+          type: array
+          items:
+            $ref: '#/components/schemas/FlagDetail'
+        edited_by_id:
+          type: string
+          format: uuid
+          nullable: true
+        edit_reason:
+          type: string
+        review_comment:
+          type: string
+        updated_at:
+          type: string
+          format: date-time
+        activity_events:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryActivityEvent'
+        task_totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskAllocation'
+        evidence:
+          allOf:
+          - $ref: '#/components/schemas/EntryEvidence'
+      required:
+      - activity_events
+      - break_minutes
+      - edit_reason
+      - edited_by_id
+      - end
+      - evidence
+      - flag_details
+      - flags
+      - id
+      - in_event_id
+      - job_id
+      - job_name
+      - minutes
+      - out_event_id
+      - paid_minutes
+      - review_comment
+      - shift_id
+      - site_id
+      - site_name
+      - start
+      - status
+      - task_id
+      - task_name
+      - task_totals
+      - updated_at
+      - user_id
+      - user_name
+      - work_date
+    TimeEntryRevision:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        action:
+          enum:
+          - added
+          - clocked_out
+          - closed
+          - edited
+          - approved
+          - rejected
+          - reopened
+          type: string
+        author_id:
+          type: string
+          format: uuid
+        author_name:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        reason:
+          type: string
+        old_values:
+          allOf:
+          - $ref: '#/components/schemas/EntryValues'
+          nullable: true
+        new_values:
+          allOf:
+          - $ref: '#/components/schemas/EntryValues'
+      required:
+      - action
+      - author_id
+      - author_name
+      - created_at
+      - id
+      - new_values
+      - old_values
+      - reason
+    TimeEntrySummary:
+      type: object
+      properties:
+        paid_minutes:
+          type: integer
+          description: Of submitted and approved entries.
+        approved_minutes:
+          type: integer
+        submitted_minutes:
+          type: integer
+        unflagged_minutes:
+          type: integer
+          description: Of submitted entries with no flag.
+        entry_count:
+          type: integer
+        open_count:
+          type: integer
+        submitted_count:
+          type: integer
+        approved_count:
+          type: integer
+        rejected_count:
+          type: integer
+        flagged_count:
+          type: integer
+          description: Submitted entries with a flag.
+        unflagged_count:
+          type: integer
+          description: Submitted entries with no flag.
+        daily_totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailyTotal'
+        employee_totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/EmployeeTotal'
+        task_totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskTotal'
+      required:
+      - approved_count
+      - approved_minutes
+      - daily_totals
+      - employee_totals
+      - entry_count
+      - flagged_count
+      - open_count
+      - paid_minutes
+      - rejected_count
+      - submitted_count
+      - submitted_minutes
+      - task_totals
+      - unflagged_count
+      - unflagged_minutes
     TimezoneList:
       type: object
       properties:
@@ -5210,6 +7393,13 @@ components:
           type: string
       required:
       - token
+    UnreadAlertCount:
+      type: object
+      properties:
+        unread_count:
+          type: integer
+      required:
+      - unread_count
     ErrorResponse:
       type: object
       required:

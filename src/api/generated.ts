@@ -1,7 +1,10 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "activity-events",
+  "alerts",
   "auth",
   "checklist-events",
+  "clock-events",
   "combined-reports",
   "company",
   "daily-reports",
@@ -14,14 +17,17 @@ export const addTagTypes = [
   "jobs",
   "leave-requests",
   "licences",
+  "location-samples",
   "me",
   "media",
+  "refused-clock-events",
   "shifts",
   "site-documents",
   "sites",
   "task-assignments",
   "task-items",
   "task-templates",
+  "time-entries",
   "timezones",
 ] as const;
 const injectedRtkApi = api
@@ -30,6 +36,57 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      createActivityEvent: build.mutation<
+        CreateActivityEventApiResponse,
+        CreateActivityEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/activity-events`,
+          method: "POST",
+          body: queryArg.activityEventRequest,
+        }),
+        invalidatesTags: ["activity-events"],
+      }),
+      listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts`,
+          params: {
+            cursor: queryArg.cursor,
+            end_date: queryArg.endDate,
+            kind: queryArg.kind,
+            page_size: queryArg.pageSize,
+            read: queryArg.read,
+            site_id: queryArg.siteId,
+            start_date: queryArg.startDate,
+            user_id: queryArg.userId,
+          },
+        }),
+        providesTags: ["alerts"],
+      }),
+      markAlertRead: build.mutation<
+        MarkAlertReadApiResponse,
+        MarkAlertReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/alerts/${queryArg.id}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["alerts"],
+      }),
+      markAllAlertsRead: build.mutation<
+        MarkAllAlertsReadApiResponse,
+        MarkAllAlertsReadApiArg
+      >({
+        query: () => ({ url: `/alerts/read-all`, method: "POST" }),
+        invalidatesTags: ["alerts"],
+      }),
+      getUnreadAlertCount: build.query<
+        GetUnreadAlertCountApiResponse,
+        GetUnreadAlertCountApiArg
+      >({
+        query: () => ({ url: `/alerts/unread-count` }),
+        providesTags: ["alerts"],
+      }),
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
         query: (queryArg) => ({
           url: `/auth/login`,
@@ -100,6 +157,23 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["checklist-events"],
       }),
+      createClockEvent: build.mutation<
+        CreateClockEventApiResponse,
+        CreateClockEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clock-events`,
+          method: "POST",
+          body: queryArg.clockEventRequest,
+        }),
+        invalidatesTags: ["clock-events"],
+      }),
+      getClockEvent: build.query<GetClockEventApiResponse, GetClockEventApiArg>(
+        {
+          query: (queryArg) => ({ url: `/clock-events/${queryArg.id}` }),
+          providesTags: ["clock-events"],
+        },
+      ),
       listCombinedReports: build.query<
         ListCombinedReportsApiResponse,
         ListCombinedReportsApiArg
@@ -539,6 +613,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["licences"],
       }),
+      createLocationSamples: build.mutation<
+        CreateLocationSamplesApiResponse,
+        CreateLocationSamplesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/location-samples`,
+          method: "POST",
+          body: queryArg.locationSampleBatchRequest,
+        }),
+        invalidatesTags: ["location-samples"],
+      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["me"],
@@ -609,6 +694,29 @@ const injectedRtkApi = api
           providesTags: ["media"],
         },
       ),
+      listRefusedClockEvents: build.query<
+        ListRefusedClockEventsApiResponse,
+        ListRefusedClockEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/refused-clock-events`,
+          params: {
+            cursor: queryArg.cursor,
+            page_size: queryArg.pageSize,
+          },
+        }),
+        providesTags: ["refused-clock-events"],
+      }),
+      dismissRefusedClockEvent: build.mutation<
+        DismissRefusedClockEventApiResponse,
+        DismissRefusedClockEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/refused-clock-events/${queryArg.id}/dismiss`,
+          method: "POST",
+        }),
+        invalidatesTags: ["refused-clock-events"],
+      }),
       listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
         query: (queryArg) => ({
           url: `/shifts`,
@@ -956,6 +1064,144 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["task-templates"],
       }),
+      listTimeEntries: build.query<
+        ListTimeEntriesApiResponse,
+        ListTimeEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-entries`,
+          params: {
+            cursor: queryArg.cursor,
+            end_date: queryArg.endDate,
+            flagged: queryArg.flagged,
+            page_size: queryArg.pageSize,
+            site_id: queryArg.siteId,
+            start_date: queryArg.startDate,
+            status: queryArg.status,
+            user_id: queryArg.userId,
+          },
+        }),
+        providesTags: ["time-entries"],
+      }),
+      createTimeEntry: build.mutation<
+        CreateTimeEntryApiResponse,
+        CreateTimeEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-entries`,
+          method: "POST",
+          body: queryArg.newTimeEntryRequest,
+        }),
+        invalidatesTags: ["time-entries"],
+      }),
+      getTimeEntry: build.query<GetTimeEntryApiResponse, GetTimeEntryApiArg>({
+        query: (queryArg) => ({ url: `/time-entries/${queryArg.id}` }),
+        providesTags: ["time-entries"],
+      }),
+      updateTimeEntry: build.mutation<
+        UpdateTimeEntryApiResponse,
+        UpdateTimeEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-entries/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedTimeEntryEditRequest,
+        }),
+        invalidatesTags: ["time-entries"],
+      }),
+      approveTimeEntry: build.mutation<
+        ApproveTimeEntryApiResponse,
+        ApproveTimeEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-entries/${queryArg.id}/approve`,
+          method: "POST",
+          body: queryArg.expectedVersionRequest,
+        }),
+        invalidatesTags: ["time-entries"],
+      }),
+      rejectTimeEntry: build.mutation<
+        RejectTimeEntryApiResponse,
+        RejectTimeEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-entries/${queryArg.id}/reject`,
+          method: "POST",
+          body: queryArg.entryRejectionRequest,
+        }),
+        invalidatesTags: ["time-entries"],
+      }),
+      reopenTimeEntry: build.mutation<
+        ReopenTimeEntryApiResponse,
+        ReopenTimeEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-entries/${queryArg.id}/reopen`,
+          method: "POST",
+          body: queryArg.entryReopeningRequest,
+        }),
+        invalidatesTags: ["time-entries"],
+      }),
+      listTimeEntryRevisions: build.query<
+        ListTimeEntryRevisionsApiResponse,
+        ListTimeEntryRevisionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-entries/${queryArg.id}/revisions`,
+          params: {
+            cursor: queryArg.cursor,
+            page_size: queryArg.pageSize,
+          },
+        }),
+        providesTags: ["time-entries"],
+      }),
+      approveTimeEntries: build.mutation<
+        ApproveTimeEntriesApiResponse,
+        ApproveTimeEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-entries/bulk-approve`,
+          method: "POST",
+          body: queryArg.bulkApprovalRequest,
+        }),
+        invalidatesTags: ["time-entries"],
+      }),
+      exportTimeEntries: build.query<
+        ExportTimeEntriesApiResponse,
+        ExportTimeEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-entries/export`,
+          params: {
+            end_date: queryArg.endDate,
+            flagged: queryArg.flagged,
+            group_by: queryArg.groupBy,
+            include_submitted: queryArg.includeSubmitted,
+            site_id: queryArg.siteId,
+            start_date: queryArg.startDate,
+            status: queryArg.status,
+            user_id: queryArg.userId,
+          },
+        }),
+        providesTags: ["time-entries"],
+      }),
+      getTimeEntrySummary: build.query<
+        GetTimeEntrySummaryApiResponse,
+        GetTimeEntrySummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-entries/summary`,
+          params: {
+            end_date: queryArg.endDate,
+            flagged: queryArg.flagged,
+            site_id: queryArg.siteId,
+            start_date: queryArg.startDate,
+            status: queryArg.status,
+            user_id: queryArg.userId,
+          },
+        }),
+        providesTags: ["time-entries"],
+      }),
       listTimezones: build.query<ListTimezonesApiResponse, ListTimezonesApiArg>(
         {
           query: () => ({ url: `/timezones` }),
@@ -966,6 +1212,32 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
+export type CreateActivityEventApiResponse =
+  | /** status 200 The id is already stored. */ ActivityEvent
+  | /** status 201  */ ActivityEvent;
+export type CreateActivityEventApiArg = {
+  activityEventRequest: ActivityEventRequest;
+};
+export type ListAlertsApiResponse = /** status 200  */ PaginatedAlertList;
+export type ListAlertsApiArg = {
+  cursor?: string;
+  endDate?: string;
+  kind?: "left_site" | "missed_clock" | "outside_fence";
+  pageSize?: number;
+  read?: boolean;
+  siteId?: string;
+  startDate?: string;
+  userId?: string;
+};
+export type MarkAlertReadApiResponse = unknown;
+export type MarkAlertReadApiArg = {
+  id: string;
+};
+export type MarkAllAlertsReadApiResponse = unknown;
+export type MarkAllAlertsReadApiArg = void;
+export type GetUnreadAlertCountApiResponse =
+  /** status 200  */ UnreadAlertCount;
+export type GetUnreadAlertCountApiArg = void;
 export type SignInApiResponse = /** status 200  */ Session;
 export type SignInApiArg = {
   signInRequest: SignInRequest;
@@ -996,6 +1268,15 @@ export type CreateChecklistEventApiResponse =
   | /** status 201  */ ChecklistEvent;
 export type CreateChecklistEventApiArg = {
   checklistEventRequest: ChecklistEventRequest;
+};
+export type CreateClockEventApiResponse =
+  /** status 200  */ ClockEvent | /** status 201  */ ClockEvent;
+export type CreateClockEventApiArg = {
+  clockEventRequest: ClockEventRequest;
+};
+export type GetClockEventApiResponse = /** status 200  */ ClockEvent;
+export type GetClockEventApiArg = {
+  id: string;
 };
 export type ListCombinedReportsApiResponse =
   /** status 200  */ PaginatedCombinedReportList;
@@ -1229,6 +1510,12 @@ export type DeleteLicenceApiResponse = unknown;
 export type DeleteLicenceApiArg = {
   id: string;
 };
+export type CreateLocationSamplesApiResponse =
+  | /** status 200  */ LocationSampleBatch
+  | /** status 201  */ LocationSampleBatch;
+export type CreateLocationSamplesApiArg = {
+  locationSampleBatchRequest: LocationSampleBatchRequest;
+};
 export type GetMeApiResponse = /** status 200  */ Profile;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200  */ Profile;
@@ -1258,6 +1545,16 @@ export type UploadMediaApiArg = {
 };
 export type DownloadMediaApiResponse = /** status 200  */ Blob;
 export type DownloadMediaApiArg = {
+  id: string;
+};
+export type ListRefusedClockEventsApiResponse =
+  /** status 200  */ PaginatedRefusedClockEventList;
+export type ListRefusedClockEventsApiArg = {
+  cursor?: string;
+  pageSize?: number;
+};
+export type DismissRefusedClockEventApiResponse = unknown;
+export type DismissRefusedClockEventApiArg = {
   id: string;
 };
 export type ListShiftsApiResponse = /** status 200  */ PaginatedShiftList;
@@ -1441,8 +1738,127 @@ export type DeleteTaskTemplateApiResponse = unknown;
 export type DeleteTaskTemplateApiArg = {
   id: string;
 };
+export type ListTimeEntriesApiResponse =
+  /** status 200  */ PaginatedTimeEntryList;
+export type ListTimeEntriesApiArg = {
+  cursor?: string;
+  endDate?: string;
+  flagged?: boolean;
+  pageSize?: number;
+  siteId?: string;
+  startDate?: string;
+  status?: "approved" | "open" | "rejected" | "submitted";
+  userId?: string;
+};
+export type CreateTimeEntryApiResponse = /** status 201  */ TimeEntryDetail;
+export type CreateTimeEntryApiArg = {
+  newTimeEntryRequest: NewTimeEntryRequest;
+};
+export type GetTimeEntryApiResponse = /** status 200  */ TimeEntryDetail;
+export type GetTimeEntryApiArg = {
+  id: string;
+};
+export type UpdateTimeEntryApiResponse = /** status 200  */ TimeEntryDetail;
+export type UpdateTimeEntryApiArg = {
+  id: string;
+  patchedTimeEntryEditRequest: PatchedTimeEntryEditRequest;
+};
+export type ApproveTimeEntryApiResponse = /** status 200  */ TimeEntryDetail;
+export type ApproveTimeEntryApiArg = {
+  id: string;
+  expectedVersionRequest: ExpectedVersionRequest;
+};
+export type RejectTimeEntryApiResponse = /** status 200  */ TimeEntryDetail;
+export type RejectTimeEntryApiArg = {
+  id: string;
+  entryRejectionRequest: EntryRejectionRequest;
+};
+export type ReopenTimeEntryApiResponse = /** status 200  */ TimeEntryDetail;
+export type ReopenTimeEntryApiArg = {
+  id: string;
+  entryReopeningRequest: EntryReopeningRequest;
+};
+export type ListTimeEntryRevisionsApiResponse =
+  /** status 200  */ PaginatedTimeEntryRevisionList;
+export type ListTimeEntryRevisionsApiArg = {
+  cursor?: string;
+  id: string;
+  pageSize?: number;
+};
+export type ApproveTimeEntriesApiResponse =
+  /** status 200  */ BulkApprovalResult;
+export type ApproveTimeEntriesApiArg = {
+  bulkApprovalRequest: BulkApprovalRequest;
+};
+export type ExportTimeEntriesApiResponse = /** status 200  */ string;
+export type ExportTimeEntriesApiArg = {
+  endDate?: string;
+  flagged?: boolean;
+  groupBy?: "entry" | "employee" | "job";
+  /** Adds entries that wait for review to the approved ones. */
+  includeSubmitted?: boolean;
+  siteId?: string;
+  startDate?: string;
+  status?: "approved" | "open" | "rejected" | "submitted";
+  userId?: string;
+};
+export type GetTimeEntrySummaryApiResponse =
+  /** status 200  */ TimeEntrySummary;
+export type GetTimeEntrySummaryApiArg = {
+  endDate?: string;
+  flagged?: boolean;
+  siteId?: string;
+  startDate?: string;
+  status?: "approved" | "open" | "rejected" | "submitted";
+  userId?: string;
+};
 export type ListTimezonesApiResponse = /** status 200  */ TimezoneList;
 export type ListTimezonesApiArg = void;
+export type ActivityEvent = {
+  id: string;
+  at: string;
+  kind: "work" | "break";
+  job_id: string | null;
+  task_id: string | null;
+};
+export type ErrorResponse = {
+  type: "validation_error" | "client_error" | "server_error";
+  errors: {
+    code: string;
+    detail: string;
+    attr: string | null;
+  }[];
+};
+export type ActivityEventRequest = {
+  id: string;
+  in_event_id: string;
+  at: string;
+  kind: "work" | "break";
+  job_id?: string | null;
+  task_id?: string | null;
+};
+export type Alert = {
+  id: string;
+  kind: "outside_fence" | "left_site" | "missed_clock";
+  at: string;
+  read: boolean;
+  resolved: boolean;
+  distance_m: number | null;
+  clock_event_type: ("in" | "out" | null) | null;
+  user_id: string;
+  user_name: string;
+  site_id: string;
+  site_name: string;
+  shift_id: string | null;
+  time_entry_id: string | null;
+};
+export type PaginatedAlertList = {
+  results: Alert[];
+  next: string | null;
+};
+export type UnreadAlertCount = {
+  unread_count: number;
+};
 export type Profile = {
   id: string;
   role: "admin" | "employee";
@@ -1474,14 +1890,6 @@ export type Session = {
   role: "admin" | "employee";
   user: Profile;
   company: Company;
-};
-export type ErrorResponse = {
-  type: "validation_error" | "client_error" | "server_error";
-  errors: {
-    code: string;
-    detail: string;
-    attr: string | null;
-  }[];
 };
 export type SignInRequest = {
   email: string;
@@ -1521,6 +1929,97 @@ export type ChecklistEventRequest = {
   at: string;
   note?: string;
   photo_id?: string | null;
+};
+export type Geofence = {
+  lat: number;
+  lng: number;
+  radius_m: number;
+};
+export type FormAnswer = {
+  key: string;
+  label: string;
+  type: "text" | "number" | "yes_no" | "choice" | "photo";
+  value: ((string | null) | (number | null) | (boolean | null)) | null;
+};
+export type FlagDetail = {
+  flag:
+    | "outside_fence"
+    | "no_location"
+    | "mock_location"
+    | "late_sync"
+    | "clock_skew"
+    | "left_site"
+    | "tracking_gap"
+    | "missing_clock_out"
+    | "long_break"
+    | "edited"
+    | "event_conflict";
+  /** Metres for outside_fence, else minutes. clock_skew is negative when behind. */
+  value: number | null;
+};
+export type ClockEvent = {
+  id: string;
+  type: "in" | "out";
+  user_id: string;
+  time_entry_id: string | null;
+  in_event_id: string | null;
+  site_id: string;
+  shift_id: string | null;
+  job_id: string | null;
+  task_id: string | null;
+  photo_id: string;
+  at: string;
+  device_time: string;
+  received_at: string;
+  reported_end: string | null;
+  edit_reason: string;
+  note: string;
+  lat: number | null;
+  lng: number | null;
+  accuracy_m: number | null;
+  is_mocked: boolean;
+  geofence: Geofence;
+  distance_m: number | null;
+  inside_fence: boolean | null;
+  form_version_id: string | null;
+  form_answers: FormAnswer[];
+  flags: (
+    | "outside_fence"
+    | "no_location"
+    | "mock_location"
+    | "late_sync"
+    | "clock_skew"
+    | "left_site"
+    | "tracking_gap"
+    | "missing_clock_out"
+    | "long_break"
+    | "edited"
+    | "event_conflict"
+  )[];
+  flag_details: FlagDetail[];
+};
+export type ClockEventRequest = {
+  job_id?: string | null;
+  task_id?: string | null;
+  id: string;
+  type: "in" | "out";
+  at: string;
+  device_time: string;
+  photo_id: string;
+  lat: number | null;
+  lng: number | null;
+  accuracy_m: number | null;
+  is_mocked?: boolean;
+  shift_id?: string | null;
+  form_version_id?: string | null;
+  form_answers?: {
+    [key: string]:
+      ((string | null) | (number | null) | (boolean | null)) | null;
+  };
+  note?: string;
+  in_event_id?: string | null;
+  reported_end?: string | null;
+  edit_reason?: string;
 };
 export type DailyReport = {
   id: string;
@@ -1864,6 +2363,22 @@ export type PatchedLicenceRequest = {
   expires_on?: string;
   scan_id?: string | null;
 };
+export type LocationSampleBatch = {
+  /** Every id received, including those of samples discarded as outside work time. */
+  ids: string[];
+};
+export type LocationSampleRequest = {
+  id: string;
+  in_event_id: string;
+  at: string;
+  lat: number;
+  lng: number;
+  accuracy_m: number;
+  is_mocked?: boolean;
+};
+export type LocationSampleBatchRequest = {
+  samples: LocationSampleRequest[];
+};
 export type PatchedProfileRequest = {
   photo_id?: string | null;
   language?: "en" | "es";
@@ -1888,6 +2403,55 @@ export type MediaFile = {
 export type MediaUploadRequest = {
   id: string;
   file: Blob;
+};
+export type RefusedClockEvent = {
+  id: string;
+  type: "in" | "out";
+  user_id: string;
+  time_entry_id: string | null;
+  in_event_id: string | null;
+  site_id: string;
+  shift_id: string | null;
+  job_id: string | null;
+  task_id: string | null;
+  photo_id: string;
+  at: string;
+  device_time: string;
+  received_at: string;
+  reported_end: string | null;
+  edit_reason: string;
+  note: string;
+  lat: number | null;
+  lng: number | null;
+  accuracy_m: number | null;
+  is_mocked: boolean;
+  geofence: Geofence;
+  distance_m: number | null;
+  inside_fence: boolean | null;
+  form_version_id: string | null;
+  form_answers: FormAnswer[];
+  flags: (
+    | "outside_fence"
+    | "no_location"
+    | "mock_location"
+    | "late_sync"
+    | "clock_skew"
+    | "left_site"
+    | "tracking_gap"
+    | "missing_clock_out"
+    | "long_break"
+    | "edited"
+    | "event_conflict"
+  )[];
+  flag_details: FlagDetail[];
+  user_name: string;
+  site_name: string;
+  refusal_code: "already_clocked_in" | "entry_overlap" | "clock_in_refused";
+  out_events: ClockEvent[];
+};
+export type PaginatedRefusedClockEventList = {
+  results: RefusedClockEvent[];
+  next: string | null;
 };
 export type Shift = {
   id: string;
@@ -2208,10 +2772,297 @@ export type PatchedTaskTemplateRequest = {
   /** 0 is Monday. Empty for a one-off task. */
   repeat_weekdays?: number[];
 };
+export type EntryActivityEvent = {
+  id: string;
+  at: string;
+  kind: "work" | "break";
+  job_id: string | null;
+  job_name: string | null;
+  task_id: string | null;
+  task_name: string | null;
+};
+export type TaskAllocation = {
+  paid_minutes: number;
+  job_id: string | null;
+  job_name: string | null;
+  task_id: string | null;
+  task_name: string | null;
+};
+export type TimeEntry = {
+  id: string;
+  user_id: string;
+  user_name: string;
+  site_id: string;
+  site_name: string;
+  shift_id: string | null;
+  job_id: string | null;
+  job_name: string | null;
+  task_id: string | null;
+  task_name: string | null;
+  in_event_id: string | null;
+  out_event_id: string | null;
+  start: string;
+  end: string | null;
+  work_date: string;
+  status: "open" | "submitted" | "approved" | "rejected";
+  minutes: number;
+  break_minutes: number;
+  paid_minutes: number;
+  flags: (
+    | "outside_fence"
+    | "no_location"
+    | "mock_location"
+    | "late_sync"
+    | "clock_skew"
+    | "left_site"
+    | "tracking_gap"
+    | "missing_clock_out"
+    | "long_break"
+    | "edited"
+    | "event_conflict"
+  )[];
+  flag_details: FlagDetail[];
+  edited_by_id: string | null;
+  edit_reason: string;
+  review_comment: string;
+  updated_at: string;
+  activity_events: EntryActivityEvent[];
+  task_totals: TaskAllocation[];
+};
+export type PaginatedTimeEntryList = {
+  results: TimeEntry[];
+  next: string | null;
+};
+export type LocationSample = {
+  id: string;
+  at: string;
+  lat: number;
+  lng: number;
+  accuracy_m: number;
+  is_mocked: boolean;
+  distance_m: number;
+  /** Null if too coarse to tell. */
+  inside_fence: boolean | null;
+};
+export type BreakPeriod = {
+  start: string;
+  end: string | null;
+};
+export type OffSitePeriod = {
+  start: string;
+  end: string;
+  max_distance_m: number;
+};
+export type EntryEvidence = {
+  geofence: Geofence;
+  clock_events: ClockEvent[];
+  location_samples: LocationSample[];
+  breaks: BreakPeriod[];
+  off_site_periods: OffSitePeriod[];
+  late_minutes: number;
+  early_leave_minutes: number;
+};
+export type TimeEntryDetail = {
+  id: string;
+  user_id: string;
+  user_name: string;
+  site_id: string;
+  site_name: string;
+  shift_id: string | null;
+  job_id: string | null;
+  job_name: string | null;
+  task_id: string | null;
+  task_name: string | null;
+  in_event_id: string | null;
+  out_event_id: string | null;
+  start: string;
+  end: string | null;
+  work_date: string;
+  status: "open" | "submitted" | "approved" | "rejected";
+  minutes: number;
+  break_minutes: number;
+  paid_minutes: number;
+  flags: (
+    | "outside_fence"
+    | "no_location"
+    | "mock_location"
+    | "late_sync"
+    | "clock_skew"
+    | "left_site"
+    | "tracking_gap"
+    | "missing_clock_out"
+    | "long_break"
+    | "edited"
+    | "event_conflict"
+  )[];
+  flag_details: FlagDetail[];
+  edited_by_id: string | null;
+  edit_reason: string;
+  review_comment: string;
+  updated_at: string;
+  activity_events: EntryActivityEvent[];
+  task_totals: TaskAllocation[];
+  evidence: EntryEvidence;
+};
+export type NewTimeEntryRequest = {
+  job_id?: string | null;
+  task_id?: string | null;
+  user_id: string;
+  site_id: string;
+  start: string;
+  end: string;
+  break_minutes?: number;
+  edit_reason: string;
+  /** A refused clock-in to attach, with its clock-out. */
+  in_event_id?: string;
+};
+export type PatchedTimeEntryEditRequest = {
+  job_id?: string | null;
+  task_id?: string | null;
+  /** The request gets 409 if the entry's updated_at differs. */
+  expected_updated_at?: string;
+  site_id?: string;
+  start?: string;
+  end?: string;
+  break_minutes?: number;
+  edit_reason?: string;
+};
+export type ExpectedVersionRequest = {
+  /** The request gets 409 if the entry's updated_at differs. */
+  expected_updated_at?: string;
+};
+export type EntryRejectionRequest = {
+  /** The request gets 409 if the entry's updated_at differs. */
+  expected_updated_at?: string;
+  review_comment: string;
+};
+export type EntryReopeningRequest = {
+  /** The request gets 409 if the entry's updated_at differs. */
+  expected_updated_at?: string;
+  edit_reason: string;
+};
+export type EntryValues = {
+  start: string;
+  end: string | null;
+  break_minutes: number;
+  paid_minutes: number;
+  status: "open" | "submitted" | "approved" | "rejected";
+  site_name: string;
+  job_name: string | null;
+  task_name: string | null;
+};
+export type TimeEntryRevision = {
+  id: string;
+  action:
+    | "added"
+    | "clocked_out"
+    | "closed"
+    | "edited"
+    | "approved"
+    | "rejected"
+    | "reopened";
+  author_id: string;
+  author_name: string;
+  created_at: string;
+  reason: string;
+  old_values: EntryValues | null;
+  new_values: EntryValues;
+};
+export type PaginatedTimeEntryRevisionList = {
+  results: TimeEntryRevision[];
+  next: string | null;
+};
+export type SkippedEntry = {
+  id: string;
+  code: string;
+  detail: string;
+};
+export type BulkApprovalResult = {
+  approved_ids: string[];
+  skipped_entries: SkippedEntry[];
+};
+export type EntryVersionRequest = {
+  id: string;
+  expected_updated_at: string;
+};
+export type BulkApprovalRequest = {
+  entries: EntryVersionRequest[];
+};
+export type DailyTotal = {
+  /** Of submitted and approved entries. */
+  paid_minutes: number;
+  approved_minutes: number;
+  submitted_minutes: number;
+  /** Of submitted entries with no flag. */
+  unflagged_minutes: number;
+  entry_count: number;
+  open_count: number;
+  submitted_count: number;
+  approved_count: number;
+  rejected_count: number;
+  /** Submitted entries with a flag. */
+  flagged_count: number;
+  /** Submitted entries with no flag. */
+  unflagged_count: number;
+  date: string;
+};
+export type EmployeeTotal = {
+  /** Of submitted and approved entries. */
+  paid_minutes: number;
+  approved_minutes: number;
+  submitted_minutes: number;
+  /** Of submitted entries with no flag. */
+  unflagged_minutes: number;
+  entry_count: number;
+  open_count: number;
+  submitted_count: number;
+  approved_count: number;
+  rejected_count: number;
+  /** Submitted entries with a flag. */
+  flagged_count: number;
+  /** Submitted entries with no flag. */
+  unflagged_count: number;
+  user_id: string;
+  user_name: string;
+};
+export type TaskTotal = {
+  site_id: string;
+  site_name: string;
+  job_id: string | null;
+  job_name: string | null;
+  task_id: string | null;
+  task_name: string | null;
+  paid_minutes: number;
+};
+export type TimeEntrySummary = {
+  /** Of submitted and approved entries. */
+  paid_minutes: number;
+  approved_minutes: number;
+  submitted_minutes: number;
+  /** Of submitted entries with no flag. */
+  unflagged_minutes: number;
+  entry_count: number;
+  open_count: number;
+  submitted_count: number;
+  approved_count: number;
+  rejected_count: number;
+  /** Submitted entries with a flag. */
+  flagged_count: number;
+  /** Submitted entries with no flag. */
+  unflagged_count: number;
+  daily_totals: DailyTotal[];
+  employee_totals: EmployeeTotal[];
+  task_totals: TaskTotal[];
+};
 export type TimezoneList = {
   names: string[];
 };
 export const {
+  useCreateActivityEventMutation,
+  useListAlertsQuery,
+  useMarkAlertReadMutation,
+  useMarkAllAlertsReadMutation,
+  useGetUnreadAlertCountQuery,
   useSignInMutation,
   useSignOutMutation,
   useChangePasswordMutation,
@@ -2219,6 +3070,8 @@ export const {
   useConfirmPasswordResetMutation,
   useListChecklistEventsQuery,
   useCreateChecklistEventMutation,
+  useCreateClockEventMutation,
+  useGetClockEventQuery,
   useListCombinedReportsQuery,
   useCreateCombinedReportMutation,
   useGetCombinedReportQuery,
@@ -2263,6 +3116,7 @@ export const {
   useGetLicenceQuery,
   useUpdateLicenceMutation,
   useDeleteLicenceMutation,
+  useCreateLocationSamplesMutation,
   useGetMeQuery,
   useUpdateMeMutation,
   useRequestEmailChangeMutation,
@@ -2271,6 +3125,8 @@ export const {
   useConfirmMobileChangeMutation,
   useUploadMediaMutation,
   useDownloadMediaQuery,
+  useListRefusedClockEventsQuery,
+  useDismissRefusedClockEventMutation,
   useListShiftsQuery,
   useCreateShiftMutation,
   useGetShiftQuery,
@@ -2305,5 +3161,16 @@ export const {
   useGetTaskTemplateQuery,
   useUpdateTaskTemplateMutation,
   useDeleteTaskTemplateMutation,
+  useListTimeEntriesQuery,
+  useCreateTimeEntryMutation,
+  useGetTimeEntryQuery,
+  useUpdateTimeEntryMutation,
+  useApproveTimeEntryMutation,
+  useRejectTimeEntryMutation,
+  useReopenTimeEntryMutation,
+  useListTimeEntryRevisionsQuery,
+  useApproveTimeEntriesMutation,
+  useExportTimeEntriesQuery,
+  useGetTimeEntrySummaryQuery,
   useListTimezonesQuery,
 } = injectedRtkApi;
