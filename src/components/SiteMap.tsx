@@ -34,6 +34,11 @@ interface SiteMapProps {
     readonly onPick?: (coordinates: Coordinates) => void
 }
 
+/** Accepts `#RRGGBB`, or the `#RRGGBBAA` of wallpaper colours. */
+function toFillColor(hexColor: string): string {
+    return hexColor.slice(0, '#RRGGBB'.length) + FILL_ALPHA_HEX
+}
+
 function formatCoordinates({ lat, lng }: Coordinates): string {
     return `${lat.toFixed(5)}, ${lng.toFixed(5)}`
 }
@@ -95,8 +100,7 @@ export default function SiteMap({
                                 ? {
                                       ...geofence,
                                       strokeColor: colors.primary,
-                                      fillColor:
-                                          colors.primary + FILL_ALPHA_HEX,
+                                      fillColor: toFillColor(colors.primary),
                                   }
                                 : undefined
                         }

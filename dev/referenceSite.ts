@@ -1,0 +1,31 @@
+import {
+    myShiftsQuery,
+    myTimeEntriesQuery,
+    sitesQuery,
+} from '../src/store/offline/clocking'
+import type { RootState } from '../src/store/types'
+import type { Coordinates } from '../src/utils/geofence'
+import { settings } from './state'
+
+const POSITION_WITHOUT_SITES = { lat: 40.7128, lng: -74.006 }
+
+function selectCurrentSiteId(state: RootState): string | undefined {
+    const openEntry = myTimeEntriesQuery
+        .selectData(state)
+        ?.find(({ status }) => status === 'open')
+    const nextShift = myShiftsQuery
+        .selectData(state)
+        ?.find(({ end }) => Date.parse(end) > Date.now())
+    return (openEntry ?? nextShift)?.site_id
+}
+
+/** Returns the site that the `onSite` and `away` positions refer to. */
+export function selectReferenceSite(state: RootState): Coordinates {
+    const siteId = settings.get().siteId ?? selectCurrentSiteId(state)
+    const sites = sitesQuery.selectData(state) ?? []
+    return (
+        sites.find(({ id }) => id === siteId) ??
+        sites[0] ??
+        POSITION_WITHOUT_SITES
+    )
+}
