@@ -621,6 +621,38 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /dashboard:
+    get:
+      operationId: getDashboard
+      description: |-
+        Return attendance for the published shifts that overlap a day.
+
+        A person with two shifts can have two rows in one list.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Defaults to the company's current date.
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - dashboard
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /devices:
     post:
       operationId: registerDevice
@@ -4056,6 +4088,107 @@ components:
       - submitted_minutes
       - unflagged_count
       - unflagged_minutes
+    Dashboard:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        working:
+          type: array
+          items:
+            $ref: '#/components/schemas/DashboardRow'
+        late:
+          type: array
+          items:
+            $ref: '#/components/schemas/DashboardRow'
+        absent:
+          type: array
+          items:
+            $ref: '#/components/schemas/DashboardRow'
+        early_leave:
+          type: array
+          items:
+            $ref: '#/components/schemas/DashboardRow'
+        not_arrived:
+          type: array
+          items:
+            $ref: '#/components/schemas/DashboardRow'
+        on_leave:
+          type: array
+          items:
+            $ref: '#/components/schemas/DashboardRow'
+      required:
+      - absent
+      - date
+      - early_leave
+      - late
+      - not_arrived
+      - on_leave
+      - working
+    DashboardRow:
+      type: object
+      properties:
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        mobile:
+          type: string
+        site_name:
+          type: string
+          nullable: true
+        shift_id:
+          type: string
+          format: uuid
+          nullable: true
+        shift_start:
+          type: string
+          format: date-time
+          nullable: true
+        shift_end:
+          type: string
+          format: date-time
+          nullable: true
+        time_entry_id:
+          type: string
+          format: uuid
+          nullable: true
+        time_entry_start:
+          type: string
+          format: date-time
+          nullable: true
+        time_entry_end:
+          type: string
+          format: date-time
+          nullable: true
+        leave_request_id:
+          type: string
+          format: uuid
+          nullable: true
+        leave_end_date:
+          type: string
+          format: date
+          nullable: true
+        minutes:
+          type: integer
+          nullable: true
+          description: How late or early, in late, not_arrived and early_leave.
+      required:
+      - leave_end_date
+      - leave_request_id
+      - minutes
+      - mobile
+      - shift_end
+      - shift_id
+      - shift_start
+      - site_name
+      - time_entry_end
+      - time_entry_id
+      - time_entry_start
+      - user_id
+      - user_name
     Device:
       type: object
       properties:

@@ -8,6 +8,7 @@ export const addTagTypes = [
   "combined-reports",
   "company",
   "daily-reports",
+  "dashboard",
   "devices",
   "employees",
   "forms",
@@ -281,6 +282,16 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["daily-reports"],
+      }),
+      getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+        query: (queryArg) => ({
+          url: `/dashboard`,
+          params: {
+            date: queryArg.date,
+            site_id: queryArg.siteId,
+          },
+        }),
+        providesTags: ["dashboard"],
       }),
       registerDevice: build.mutation<
         RegisterDeviceApiResponse,
@@ -1333,6 +1344,12 @@ export type GetCombineStatusApiArg = {
   date: string;
   siteId: string;
 };
+export type GetDashboardApiResponse = /** status 200  */ Dashboard;
+export type GetDashboardApiArg = {
+  /** Defaults to the company's current date. */
+  date?: string;
+  siteId?: string;
+};
 export type RegisterDeviceApiResponse = /** status 200  */ Device;
 export type RegisterDeviceApiArg = {
   deviceRequest: DeviceRequest;
@@ -2098,6 +2115,31 @@ export type CombineStatus = {
   reports: DailyReport[];
   missing_subcontractors: MissingSubcontractor[];
   combined_reports: CombinedReport[];
+};
+export type DashboardRow = {
+  user_id: string;
+  user_name: string;
+  mobile: string;
+  site_name: string | null;
+  shift_id: string | null;
+  shift_start: string | null;
+  shift_end: string | null;
+  time_entry_id: string | null;
+  time_entry_start: string | null;
+  time_entry_end: string | null;
+  leave_request_id: string | null;
+  leave_end_date: string | null;
+  /** How late or early, in late, not_arrived and early_leave. */
+  minutes: number | null;
+};
+export type Dashboard = {
+  date: string;
+  working: DashboardRow[];
+  late: DashboardRow[];
+  absent: DashboardRow[];
+  early_leave: DashboardRow[];
+  not_arrived: DashboardRow[];
+  on_leave: DashboardRow[];
 };
 export type Device = {
   token: string;
@@ -3082,6 +3124,7 @@ export const {
   useCreateDailyReportMutation,
   useGetDailyReportQuery,
   useGetCombineStatusQuery,
+  useGetDashboardQuery,
   useRegisterDeviceMutation,
   useListEmployeesQuery,
   useCreateEmployeeMutation,

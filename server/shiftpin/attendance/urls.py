@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from shiftpin.attendance.views import DashboardView
+
+urlpatterns = [path("dashboard", DashboardView.as_view())]

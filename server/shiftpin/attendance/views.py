@@ -1,0 +1,30 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from shiftpin.attendance.dashboard import build_dashboard
+from shiftpin.attendance.serializers import DashboardQuerySerializer, DashboardSerializer
+from shiftpin.companies.permissions import IsAdmin
+from shiftpin.companies.users import get_request_user
+from shiftpin.core.time import get_local_today
+
+
+class DashboardView(APIView):
+    permission_classes = (IsAdmin,)
+
+    @extend_schema(parameters=[DashboardQuerySerializer], responses=DashboardSerializer)
+    def get(self, request: Request) -> Response:
+        """Return attendance for the published shifts that overlap a day.
+
+        A person with two shifts can have two rows in one list.
+        """
+        query = DashboardQuerySerializer(data=request.query_params, context={"request": request})
+        query.is_valid(raise_exception=True)
+        company = get_request_user(request).company
+        dashboard = build_dashboard(
+            company=company,
+            day=query.validated_data.get("date") or get_local_today(company.zone_info),
+            site=query.validated_data.get("site"),
+        )
+        return Response(DashboardSerializer(dashboard).data)
