@@ -27,10 +27,14 @@ from shiftpin.timekeeping.models import LocationSample, TimeEntry
 @dataclass(frozen=True)
 class SampleReading(Coordinates):
     id: UUID
-    in_event_id: UUID
     at: datetime
     accuracy_m: float
     is_mocked: bool = False
+
+
+@dataclass(frozen=True, kw_only=True)
+class SubmittedReading(SampleReading):
+    in_event_id: UUID
 
 
 def build_sample(reading: SampleReading, *, entry: TimeEntry) -> LocationSample:
@@ -70,7 +74,7 @@ def store_entry_samples(entry: TimeEntry, readings: Sequence[SampleReading]) -> 
 
 
 @write_transaction()
-def record_location_samples(*, user: User, readings: Sequence[SampleReading]) -> int:
+def record_location_samples(*, user: User, readings: Sequence[SubmittedReading]) -> int:
     """Store the readings taken during work, and return how many ids were not stored before."""
     lock_user(user.id)
     readings_by_id = {reading.id: reading for reading in readings}

@@ -14,7 +14,7 @@ from shiftpin.companies.views import CompanyScopedViewSet
 from shiftpin.core.idempotency import IdempotentCreateMixin, find_replayed_record
 from shiftpin.timekeeping.clock_events import dismiss_refused_event, reevaluate_refused_event
 from shiftpin.timekeeping.clock_in_lookup import build_refusal_error
-from shiftpin.timekeeping.location_samples import SampleReading, record_location_samples
+from shiftpin.timekeeping.location_samples import SubmittedReading, record_location_samples
 from shiftpin.timekeeping.models import ActivityEvent, ClockEvent, ClockEventType, LocationSample
 from shiftpin.timekeeping.serializers.activity_events import ActivityEventSerializer
 from shiftpin.timekeeping.serializers.clock_events import (
@@ -97,7 +97,7 @@ class LocationSampleViewSet(GenericViewSet[LocationSample]):
     def create(self, request: Request) -> Response:
         serializer = self.get_serializer(data=request.data)
         serializer.is_valid(raise_exception=True)
-        readings = [SampleReading(**sample) for sample in serializer.validated_data["samples"]]
+        readings = [SubmittedReading(**sample) for sample in serializer.validated_data["samples"]]
         new_count = record_location_samples(user=get_request_user(request), readings=readings)
         return Response(
             {"ids": [reading.id for reading in readings]},
