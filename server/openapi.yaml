@@ -793,6 +793,29 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /employees/{id}/deactivation-preview:
+    get:
+      operationId: getDeactivationPreview
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - employees
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeactivationPreview'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /employees/import:
     post:
       operationId: importEmployees
@@ -4189,6 +4212,23 @@ components:
       - time_entry_start
       - user_id
       - user_name
+    DeactivationPreview:
+      type: object
+      properties:
+        future_shift_count:
+          type: integer
+        open_time_entry:
+          allOf:
+          - $ref: '#/components/schemas/OpenTimeEntry'
+          nullable: true
+        last_synced_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - future_shift_count
+      - last_synced_at
+      - open_time_entry
     Device:
       type: object
       properties:
@@ -5115,14 +5155,15 @@ components:
           type: string
           format: uuid
           nullable: true
-        scan_content_type:
-          type: string
+        scan:
+          allOf:
+          - $ref: '#/components/schemas/MediaFile'
           nullable: true
       required:
       - expires_on
       - id
       - number
-      - scan_content_type
+      - scan
       - scan_id
       - status
       - title
@@ -5365,6 +5406,21 @@ components:
       required:
       - end
       - max_distance_m
+      - start
+    OpenTimeEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        site_name:
+          type: string
+      required:
+      - id
+      - site_name
       - start
     PaginatedAlertList:
       type: object

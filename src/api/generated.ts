@@ -346,6 +346,15 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["employees"],
       }),
+      getDeactivationPreview: build.query<
+        GetDeactivationPreviewApiResponse,
+        GetDeactivationPreviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${queryArg.id}/deactivation-preview`,
+        }),
+        providesTags: ["employees"],
+      }),
       importEmployees: build.mutation<
         ImportEmployeesApiResponse,
         ImportEmployeesApiArg
@@ -1376,6 +1385,11 @@ export type UpdateEmployeeApiArg = {
   id: string;
   patchedEmployeeRequest: PatchedEmployeeRequest;
 };
+export type GetDeactivationPreviewApiResponse =
+  /** status 200  */ DeactivationPreview;
+export type GetDeactivationPreviewApiArg = {
+  id: string;
+};
 export type ImportEmployeesApiResponse =
   /** status 200  */ EmployeeImportResult;
 export type ImportEmployeesApiArg = {
@@ -2190,6 +2204,16 @@ export type PatchedEmployeeRequest = {
   subcontractor_company?: string;
   active?: boolean;
 };
+export type OpenTimeEntry = {
+  id: string;
+  start: string;
+  site_name: string;
+};
+export type DeactivationPreview = {
+  future_shift_count: number;
+  open_time_entry: OpenTimeEntry | null;
+  last_synced_at: string | null;
+};
 export type ImportRow = {
   row_number: number;
   action: "create" | "update" | "unchanged";
@@ -2376,6 +2400,13 @@ export type LeaveRequestRequest = {
 export type LeaveReviewRequest = {
   review_comment?: string;
 };
+export type MediaFile = {
+  id: string;
+  url: string;
+  file_name: string;
+  content_type: string;
+  size_bytes: number;
+};
 export type Licence = {
   id: string;
   user_id: string;
@@ -2385,7 +2416,7 @@ export type Licence = {
   expires_on: string;
   status: "valid" | "expiring" | "expired";
   scan_id: string | null;
-  scan_content_type: string | null;
+  scan: MediaFile | null;
 };
 export type PaginatedLicenceList = {
   results: Licence[];
@@ -2434,13 +2465,6 @@ export type CodeRequest = {
 };
 export type MobileChangeRequest = {
   mobile: string;
-};
-export type MediaFile = {
-  id: string;
-  url: string;
-  file_name: string;
-  content_type: string;
-  size_bytes: number;
 };
 export type MediaUploadRequest = {
   id: string;
@@ -3130,6 +3154,7 @@ export const {
   useCreateEmployeeMutation,
   useGetEmployeeQuery,
   useUpdateEmployeeMutation,
+  useGetDeactivationPreviewQuery,
   useImportEmployeesMutation,
   useListFormsQuery,
   useCreateFormMutation,

@@ -9,6 +9,7 @@ from shiftpin.companies.models import Company, Role, User
 from shiftpin.core.errors import ConflictError
 from shiftpin.core.transactions import write_transaction
 from shiftpin.employees.invitations import send_invitations
+from shiftpin.scheduling.shifts import cancel_future_shifts
 from shiftpin.sites.models import Site
 
 
@@ -58,5 +59,6 @@ def update_employee(*, user: User, values: Mapping[str, Any], password: str | No
         replace_password(user=user, password=password)
     if not user.active:
         revoke_token(user)
+        cancel_future_shifts(user=user)
     if "email" in changed_fields:
         send_invitations([user])

@@ -1,6 +1,7 @@
 from typing import Any
 
 from django.db.models import QuerySet
+from django.utils import timezone
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema_field, extend_schema_serializer
 from rest_framework import serializers
@@ -14,7 +15,10 @@ from shiftpin.core.time import get_local_today
 from shiftpin.employees.employees import create_employee, update_employee
 from shiftpin.employees.models import Licence, LicenceStatus
 from shiftpin.media.fields import OwnMediaField
+from shiftpin.media.serializers import MediaFileSerializer
 from shiftpin.media.sharing import share_with_user
+from shiftpin.scheduling.models import Shift
+from shiftpin.timekeeping.models import TimeEntry, TimeEntryStatus
 
 PUBLIC_FIELDS = (
     "id",
@@ -117,15 +121,38 @@ class EmployeeWriteSerializer(BaseModelSerializer[User]):
         return EmployeeSerializer(instance, context=self.context).data
 
 
+class OpenTimeEntrySerializer(BaseModelSerializer[TimeEntry]):
+    site_name = serializers.CharField(source="site.name")
+
+    class Meta:
+        model = TimeEntry
+        fields = ("id", "start", "site_name")
+
+
+class DeactivationPreviewSerializer(BaseModelSerializer[User]):
+    future_shift_count = serializers.SerializerMethodField()
+    open_time_entry = serializers.SerializerMethodField()
+
+    class Meta:
+        model = User
+        fields = ("future_shift_count", "open_time_entry", "last_synced_at")
+
+    def get_future_shift_count(self, user: User) -> int:
+        return Shift.objects.active().filter(user=user, start__gt=timezone.now()).count()
+
+    @extend_schema_field(OpenTimeEntrySerializer(allow_null=True))
+    def get_open_time_entry(self, user: User) -> dict[str, Any] | None:
+        entry = TimeEntry.objects.filter(user=user, status=TimeEntryStatus.OPEN).first()
+        return OpenTimeEntrySerializer(entry).data if entry else None
+
+
 class LicenceSerializer(BaseModelSerializer[Licence]):
     """The scan is null, except for the holder and admins."""
 
     user_id = CompanyRelatedField(source="user", queryset=User.objects.all())
     user_name = serializers.CharField(source="user.name", read_only=True)
     scan_id = OwnMediaField(source="scan", required=False, allow_null=True)
-    scan_content_type = serializers.CharField(
-        source="scan.content_type", read_only=True, allow_null=True
-    )
+    scan = MediaFileSerializer(read_only=True, allow_null=True)
     status = serializers.SerializerMethodField()
 
     class Meta:
@@ -139,7 +166,7 @@ class LicenceSerializer(BaseModelSerializer[Licence]):
             "expires_on",
             "status",
             "scan_id",
-            "scan_content_type",
+            "scan",
         )
 
     @extend_schema_field(serializers.ChoiceField(LicenceStatus.choices))
@@ -168,4 +195,4 @@ class LicenceSerializer(BaseModelSerializer[Licence]):
         data = super().to_representation(instance)
         if can_read_private_fields(self.context, owner=instance.user):
             return data
-        return data | {"scan_id": None, "scan_content_type": None}
+        return data | {"scan_id": None, "scan": None}

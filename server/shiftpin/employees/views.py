@@ -9,7 +9,7 @@ from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 
 from shiftpin.companies.models import User
-from shiftpin.companies.permissions import IsAdminOrReadOnly
+from shiftpin.companies.permissions import IsAdmin, IsAdminOrReadOnly
 from shiftpin.companies.users import get_request_user, lock_user
 from shiftpin.companies.views import CompanyModelViewSet
 from shiftpin.core.transactions import write_transaction
@@ -25,6 +25,7 @@ from shiftpin.employees.employees import lock_company
 from shiftpin.employees.filters import EmployeeFilterSet, LicenceFilterSet
 from shiftpin.employees.models import Licence
 from shiftpin.employees.serializers import (
+    DeactivationPreviewSerializer,
     EmployeeSerializer,
     EmployeeWriteSerializer,
     LicenceSerializer,
@@ -49,11 +50,20 @@ class EmployeeViewSet(PublishChangesMixin, CompanyModelViewSet[User]):
             EmployeeSerializer if self.request.method in SAFE_METHODS else EmployeeWriteSerializer
         )
 
+    def perform_create(self, serializer: BaseSerializer[Any]) -> None:
+        # create_employee assigns the company.
+        serializer.save()
+
     def update(self, request: Request, *args: Any, **kwargs: Any) -> Response:
         with write_transaction():
             lock_company(get_request_user(request).company)
             lock_user(self.get_object().id)
             return super().update(request, *args, **kwargs)
+
+    @extend_schema(responses=DeactivationPreviewSerializer)
+    @action(detail=True, url_path="deactivation-preview", permission_classes=[IsAdmin])
+    def get_deactivation_preview(self, request: Request, pk: str) -> Response:
+        return Response(DeactivationPreviewSerializer(self.get_object()).data)
 
     @extend_schema(request=EmployeeImportSerializer, responses=EmployeeImportResultSerializer)
     @action(detail=False, methods=["post"], url_path="import", parser_classes=[MultiPartParser])

@@ -2,6 +2,7 @@ import csv
 import io
 from collections import Counter
 from collections.abc import Iterator
+from contextlib import suppress
 from dataclasses import dataclass
 from itertools import islice
 
@@ -46,29 +47,37 @@ def decode_file(content: bytes) -> str:
         ) from error
 
 
+def build_quotation_error(row_number: int) -> FileError:
+    message = _("Row %(row_number)d can't be read. Check its quotation marks.")
+    return FileError(message % {"row_number": row_number}, code="malformed_csv")
+
+
 def iterate_records(text: str, *, delimiter: str) -> Iterator[Record]:
     """Yield the spreadsheet row number and the trimmed cells of each row that is not blank."""
-    reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+    # The appended empty line is the last record, unless an unclosed quotation mark includes it.
+    lines = io.StringIO(f"{text}\r\n\r\n", newline="")
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
+    row_number = 0
     try:
         for row_number, raw_cells in enumerate(reader, start=1):
             cells = [cell.strip() for cell in raw_cells]
             if any(cells):
                 yield row_number, cells
     except csv.Error as error:
-        raise FileError(
-            _("Line %(line_number)d can't be read. Check the quotation marks up to that line.")
-            % {"line_number": reader.line_num},
-            code="malformed_csv",
-        ) from error
+        raise build_quotation_error(row_number + 1) from error
+    if raw_cells:
+        raise build_quotation_error(row_number)
 
 
 def find_header(text: str) -> tuple[list[str], Iterator[Record]]:
     """Return the header and the records below it, using the delimiter that yields a header."""
     for delimiter in DELIMITERS:
         records = iterate_records(text, delimiter=delimiter)
-        for _row_number, cells in islice(records, MAX_TITLE_ROW_COUNT + 1):
-            if is_header(cells):
-                return cells, records
+        # The wrong delimiter can make valid quotation marks look unclosed.
+        with suppress(FileError):
+            for _row_number, cells in islice(records, MAX_TITLE_ROW_COUNT + 1):
+                if is_header(cells):
+                    return cells, records
     raise FileError(
         _("The file needs a row of headings with at least Name and Email, saved as “CSV UTF-8”."),
         code="missing_header",
