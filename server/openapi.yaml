@@ -3,6 +3,71 @@ info:
   title: Shiftpin API
   version: 1.0.0
 paths:
+  /acknowledgements:
+    get:
+      operationId: listAcknowledgements
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - acknowledgements
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAcknowledgementList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createAcknowledgement
+      description: A person's second acknowledgement of a post gets 200 with the first.
+      tags:
+      - acknowledgements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AcknowledgementRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Acknowledgement'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Acknowledgement'
+          description: The id is already stored.
+        4XX:
+          $ref: '#/components/responses/Error'
   /activity-events:
     post:
       operationId: createActivityEvent
@@ -1847,6 +1912,214 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /posts:
+    get:
+      operationId: listPosts
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: kind
+        schema:
+          type: string
+          enum:
+          - news
+          - order
+          - toolbox
+      - in: query
+        name: needs_action
+        schema:
+          type: boolean
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPostList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createPost
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /posts/{id}:
+    get:
+      operationId: getPost
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updatePost
+      description: Edit a post that nobody has acknowledged, or archive or restore
+        any post.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPostEditRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deletePost
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /posts/{id}/remind:
+    post:
+      operationId: remindPostAudience
+      description: Notify those who have not acknowledged the post, at most once in
+        a clock hour.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RemindResult'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /posts/{id}/sign-offs:
+    get:
+      operationId: getSignOffs
+      description: Everyone who has acknowledged the post or is asked to, by name.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSignOffList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /refused-clock-events:
     get:
       operationId: listRefusedClockEvents
@@ -3298,6 +3571,78 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    Acknowledgement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        post_id:
+          type: string
+          format: uuid
+        post_revision:
+          type: integer
+          minimum: 1
+          description: The revision that was read; by default the latest.
+        user_id:
+          type: string
+          format: uuid
+          description: By default the caller. An admin who presents a talk names the
+            attendee.
+        user_name:
+          type: string
+        at:
+          type: string
+          format: date-time
+        signature_id:
+          type: string
+          format: uuid
+          nullable: true
+        collected_by_name:
+          type: string
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - collected_by_name
+      - created_at
+      - id
+      - post_id
+      - post_revision
+      - signature_id
+      - user_id
+      - user_name
+    AcknowledgementRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        post_id:
+          type: string
+          format: uuid
+        post_revision:
+          type: integer
+          minimum: 1
+          description: The revision that was read; by default the latest.
+        user_id:
+          type: string
+          format: uuid
+          description: By default the caller. An admin who presents a talk names the
+            attendee.
+        at:
+          type: string
+          format: date-time
+        signature_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - at
+      - id
+      - post_id
     ActivityEvent:
       type: object
       properties:
@@ -5422,6 +5767,20 @@ components:
       - id
       - site_name
       - start
+    PaginatedAcknowledgementList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Acknowledgement'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedAlertList:
       type: object
       required:
@@ -5576,6 +5935,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedPostList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Post'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedRefusedClockEventList:
       type: object
       required:
@@ -5600,6 +5973,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Shift'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedSignOffList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SignOff'
         next:
           type: string
           format: uri
@@ -5895,6 +6282,33 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedPostEditRequest:
+      type: object
+      description: '`site_id` and `requires_signature` are fixed, so a queued acknowledgement
+        stays valid.'
+      properties:
+        kind:
+          enum:
+          - toolbox
+          - order
+          - news
+          type: string
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        body:
+          type: string
+          minLength: 1
+          maxLength: 20000
+        attachment_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        active:
+          type: boolean
+          description: False when the post is archived.
     PatchedProfileRequest:
       type: object
       properties:
@@ -6090,6 +6504,116 @@ components:
           type: string
           minLength: 1
           maxLength: 1000
+    Post:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - toolbox
+          - order
+          - news
+          type: string
+        title:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+          maxLength: 20000
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        site_name:
+          type: string
+          nullable: true
+        requires_signature:
+          type: boolean
+        attachment_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/MediaFile'
+        author_id:
+          type: string
+          format: uuid
+        author_name:
+          type: string
+        revision:
+          type: integer
+          description: Increases when the text or attachments change.
+        active:
+          type: boolean
+          description: False when the post is archived.
+        acknowledged_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: When the caller acknowledged the post.
+        needs_action:
+          type: boolean
+          description: Whether the caller is still asked to acknowledge the post.
+        acknowledgement_count:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - acknowledged_at
+      - acknowledgement_count
+      - active
+      - attachment_ids
+      - attachments
+      - author_id
+      - author_name
+      - body
+      - created_at
+      - id
+      - kind
+      - needs_action
+      - requires_signature
+      - revision
+      - site_id
+      - site_name
+      - title
+    PostRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - toolbox
+          - order
+          - news
+          type: string
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        body:
+          type: string
+          minLength: 1
+          maxLength: 20000
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        requires_signature:
+          type: boolean
+        attachment_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - body
+      - kind
+      - title
     Profile:
       type: object
       properties:
@@ -6317,6 +6841,13 @@ components:
       - type
       - user_id
       - user_name
+    RemindResult:
+      type: object
+      properties:
+        reminded_count:
+          type: integer
+      required:
+      - reminded_count
     ReminderResult:
       type: object
       properties:
@@ -6513,6 +7044,37 @@ components:
       required:
       - email
       - password
+    SignOff:
+      type: object
+      description: One person on a sign-off sheet; the nullable fields are null until
+        they acknowledge.
+      properties:
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        at:
+          type: string
+          format: date-time
+          nullable: true
+        post_revision:
+          type: integer
+          nullable: true
+        signature_id:
+          type: string
+          format: uuid
+          nullable: true
+        collected_by_name:
+          type: string
+          nullable: true
+      required:
+      - at
+      - collected_by_name
+      - post_revision
+      - signature_id
+      - user_id
+      - user_name
     Site:
       type: object
       properties:

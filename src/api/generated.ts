@@ -1,5 +1,6 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "acknowledgements",
   "activity-events",
   "alerts",
   "auth",
@@ -21,6 +22,7 @@ export const addTagTypes = [
   "location-samples",
   "me",
   "media",
+  "posts",
   "refused-clock-events",
   "shifts",
   "site-documents",
@@ -37,6 +39,32 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      listAcknowledgements: build.query<
+        ListAcknowledgementsApiResponse,
+        ListAcknowledgementsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/acknowledgements`,
+          params: {
+            cursor: queryArg.cursor,
+            page_size: queryArg.pageSize,
+            post_id: queryArg.postId,
+            user_id: queryArg.userId,
+          },
+        }),
+        providesTags: ["acknowledgements"],
+      }),
+      createAcknowledgement: build.mutation<
+        CreateAcknowledgementApiResponse,
+        CreateAcknowledgementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/acknowledgements`,
+          method: "POST",
+          body: queryArg.acknowledgementRequest,
+        }),
+        invalidatesTags: ["acknowledgements"],
+      }),
       createActivityEvent: build.mutation<
         CreateActivityEventApiResponse,
         CreateActivityEventApiArg
@@ -714,6 +742,69 @@ const injectedRtkApi = api
           providesTags: ["media"],
         },
       ),
+      listPosts: build.query<ListPostsApiResponse, ListPostsApiArg>({
+        query: (queryArg) => ({
+          url: `/posts`,
+          params: {
+            active: queryArg.active,
+            cursor: queryArg.cursor,
+            end_date: queryArg.endDate,
+            kind: queryArg.kind,
+            needs_action: queryArg.needsAction,
+            page_size: queryArg.pageSize,
+            site_id: queryArg.siteId,
+            start_date: queryArg.startDate,
+          },
+        }),
+        providesTags: ["posts"],
+      }),
+      createPost: build.mutation<CreatePostApiResponse, CreatePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts`,
+          method: "POST",
+          body: queryArg.postRequest,
+        }),
+        invalidatesTags: ["posts"],
+      }),
+      getPost: build.query<GetPostApiResponse, GetPostApiArg>({
+        query: (queryArg) => ({ url: `/posts/${queryArg.id}` }),
+        providesTags: ["posts"],
+      }),
+      updatePost: build.mutation<UpdatePostApiResponse, UpdatePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedPostEditRequest,
+        }),
+        invalidatesTags: ["posts"],
+      }),
+      deletePost: build.mutation<DeletePostApiResponse, DeletePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["posts"],
+      }),
+      remindPostAudience: build.mutation<
+        RemindPostAudienceApiResponse,
+        RemindPostAudienceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/posts/${queryArg.id}/remind`,
+          method: "POST",
+        }),
+        invalidatesTags: ["posts"],
+      }),
+      getSignOffs: build.query<GetSignOffsApiResponse, GetSignOffsApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${queryArg.id}/sign-offs`,
+          params: {
+            cursor: queryArg.cursor,
+            page_size: queryArg.pageSize,
+          },
+        }),
+        providesTags: ["posts"],
+      }),
       listRefusedClockEvents: build.query<
         ListRefusedClockEventsApiResponse,
         ListRefusedClockEventsApiArg
@@ -1232,6 +1323,20 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
+export type ListAcknowledgementsApiResponse =
+  /** status 200  */ PaginatedAcknowledgementList;
+export type ListAcknowledgementsApiArg = {
+  cursor?: string;
+  pageSize?: number;
+  postId?: string;
+  userId?: string;
+};
+export type CreateAcknowledgementApiResponse =
+  | /** status 200 The id is already stored. */ Acknowledgement
+  | /** status 201  */ Acknowledgement;
+export type CreateAcknowledgementApiArg = {
+  acknowledgementRequest: AcknowledgementRequest;
+};
 export type CreateActivityEventApiResponse =
   | /** status 200 The id is already stored. */ ActivityEvent
   | /** status 201  */ ActivityEvent;
@@ -1578,6 +1683,44 @@ export type DownloadMediaApiResponse = /** status 200  */ Blob;
 export type DownloadMediaApiArg = {
   id: string;
 };
+export type ListPostsApiResponse = /** status 200  */ PaginatedPostList;
+export type ListPostsApiArg = {
+  active?: boolean;
+  cursor?: string;
+  endDate?: string;
+  kind?: "news" | "order" | "toolbox";
+  needsAction?: boolean;
+  pageSize?: number;
+  siteId?: string;
+  startDate?: string;
+};
+export type CreatePostApiResponse = /** status 201  */ Post;
+export type CreatePostApiArg = {
+  postRequest: PostRequest;
+};
+export type GetPostApiResponse = /** status 200  */ Post;
+export type GetPostApiArg = {
+  id: string;
+};
+export type UpdatePostApiResponse = /** status 200  */ Post;
+export type UpdatePostApiArg = {
+  id: string;
+  patchedPostEditRequest: PatchedPostEditRequest;
+};
+export type DeletePostApiResponse = unknown;
+export type DeletePostApiArg = {
+  id: string;
+};
+export type RemindPostAudienceApiResponse = /** status 200  */ RemindResult;
+export type RemindPostAudienceApiArg = {
+  id: string;
+};
+export type GetSignOffsApiResponse = /** status 200  */ PaginatedSignOffList;
+export type GetSignOffsApiArg = {
+  cursor?: string;
+  id: string;
+  pageSize?: number;
+};
 export type ListRefusedClockEventsApiResponse =
   /** status 200  */ PaginatedRefusedClockEventList;
 export type ListRefusedClockEventsApiArg = {
@@ -1845,12 +1988,22 @@ export type GetTimeEntrySummaryApiArg = {
 };
 export type ListTimezonesApiResponse = /** status 200  */ TimezoneList;
 export type ListTimezonesApiArg = void;
-export type ActivityEvent = {
+export type Acknowledgement = {
   id: string;
+  post_id: string;
+  /** The revision that was read; by default the latest. */
+  post_revision: number;
+  /** By default the caller. An admin who presents a talk names the attendee. */
+  user_id: string;
+  user_name: string;
   at: string;
-  kind: "work" | "break";
-  job_id: string | null;
-  task_id: string | null;
+  signature_id: string | null;
+  collected_by_name: string | null;
+  created_at: string;
+};
+export type PaginatedAcknowledgementList = {
+  results: Acknowledgement[];
+  next: string | null;
 };
 export type ErrorResponse = {
   type: "validation_error" | "client_error" | "server_error";
@@ -1859,6 +2012,23 @@ export type ErrorResponse = {
     detail: string;
     attr: string | null;
   }[];
+};
+export type AcknowledgementRequest = {
+  id: string;
+  post_id: string;
+  /** The revision that was read; by default the latest. */
+  post_revision?: number;
+  /** By default the caller. An admin who presents a talk names the attendee. */
+  user_id?: string;
+  at: string;
+  signature_id?: string | null;
+};
+export type ActivityEvent = {
+  id: string;
+  at: string;
+  kind: "work" | "break";
+  job_id: string | null;
+  task_id: string | null;
 };
 export type ActivityEventRequest = {
   id: string;
@@ -2469,6 +2639,64 @@ export type MobileChangeRequest = {
 export type MediaUploadRequest = {
   id: string;
   file: Blob;
+};
+export type Post = {
+  id: string;
+  kind: "toolbox" | "order" | "news";
+  title: string;
+  body: string;
+  site_id: string | null;
+  site_name: string | null;
+  requires_signature: boolean;
+  attachment_ids: string[];
+  attachments: MediaFile[];
+  author_id: string;
+  author_name: string;
+  /** Increases when the text or attachments change. */
+  revision: number;
+  /** False when the post is archived. */
+  active: boolean;
+  /** When the caller acknowledged the post. */
+  acknowledged_at: string | null;
+  /** Whether the caller is still asked to acknowledge the post. */
+  needs_action: boolean;
+  acknowledgement_count: number;
+  created_at: string;
+};
+export type PaginatedPostList = {
+  results: Post[];
+  next: string | null;
+};
+export type PostRequest = {
+  kind: "toolbox" | "order" | "news";
+  title: string;
+  body: string;
+  site_id?: string | null;
+  requires_signature?: boolean;
+  attachment_ids?: string[];
+};
+export type PatchedPostEditRequest = {
+  kind?: "toolbox" | "order" | "news";
+  title?: string;
+  body?: string;
+  attachment_ids?: string[];
+  /** False when the post is archived. */
+  active?: boolean;
+};
+export type RemindResult = {
+  reminded_count: number;
+};
+export type SignOff = {
+  user_id: string;
+  user_name: string;
+  at: string | null;
+  post_revision: number | null;
+  signature_id: string | null;
+  collected_by_name: string | null;
+};
+export type PaginatedSignOffList = {
+  results: SignOff[];
+  next: string | null;
 };
 export type RefusedClockEvent = {
   id: string;
@@ -3124,6 +3352,8 @@ export type TimezoneList = {
   names: string[];
 };
 export const {
+  useListAcknowledgementsQuery,
+  useCreateAcknowledgementMutation,
   useCreateActivityEventMutation,
   useListAlertsQuery,
   useMarkAlertReadMutation,
@@ -3193,6 +3423,13 @@ export const {
   useConfirmMobileChangeMutation,
   useUploadMediaMutation,
   useDownloadMediaQuery,
+  useListPostsQuery,
+  useCreatePostMutation,
+  useGetPostQuery,
+  useUpdatePostMutation,
+  useDeletePostMutation,
+  useRemindPostAudienceMutation,
+  useGetSignOffsQuery,
   useListRefusedClockEventsQuery,
   useDismissRefusedClockEventMutation,
   useListShiftsQuery,

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from shiftpin.core.routers import build_router
+from shiftpin.posts.views import AcknowledgementViewSet, PostViewSet
 
-urlpatterns: list[URLPattern] = []
+router = build_router()
+router.register("posts", PostViewSet)
+router.register("acknowledgements", AcknowledgementViewSet)
+
+urlpatterns = router.urls
