@@ -1,6 +1,6 @@
 import { useId, useState, type MouseEvent } from 'react'
 import type { LayoutChangeEvent } from 'react-native'
-import styled from 'styled-components/native'
+import { styled } from 'styled-components/native'
 
 import type { MapViewProps } from '../../src/device/maps'
 import {

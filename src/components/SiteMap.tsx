@@ -1,13 +1,14 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Icon, Text } from 'react-native-paper'
-import styled, { useTheme } from 'styled-components/native'
+import { styled, useTheme } from 'styled-components/native'
 
 import { useDevice } from '../context/DeviceProvider'
 import type { MapMarker } from '../device/maps'
 import type { Tone } from '../theme/tones'
 import type { Coordinates, Geofence } from '../utils/geofence'
 import { calculateMapRegion } from '../utils/mapRegion'
+import { IconText } from './IconText'
+import { Column } from './layout'
 import { PinMarker, SampleMarker } from './SiteMapMarkers'
 
 // The map library has no tile error event, so a timeout is the only signal.
@@ -86,7 +87,7 @@ export default function SiteMap({
     }, [areTilesLoaded])
 
     return (
-        <Container>
+        <Column $gap="sm">
             {MapView && (
                 <MapFrame $height={height}>
                     <MapView
@@ -114,76 +115,38 @@ export default function SiteMap({
                     />
                 </MapFrame>
             )}
-            <Caption>
-                {geofence && (
-                    <CaptionRow
-                        icon="map-marker-radius-outline"
-                        text={t('tracking.map.geofence', {
-                            coordinates: formatCoordinates(geofence),
-                            radius_m: geofence.radius_m,
-                        })}
-                    />
-                )}
-                {isMapUnavailable && (
-                    <>
-                        {pins.map((pin) => (
-                            <CaptionRow
-                                key={pin.id}
-                                icon="map-marker-outline"
-                                text={`${pin.label}: ${formatCoordinates(pin)}`}
-                            />
-                        ))}
-                        <CaptionRow
-                            icon="map-outline"
-                            text={t('tracking.map.unavailable')}
+
+            {geofence && (
+                <IconText
+                    icon="map-marker-radius-outline"
+                    text={t('tracking.map.geofence', {
+                        coordinates: formatCoordinates(geofence),
+                        radius_m: geofence.radius_m,
+                    })}
+                />
+            )}
+            {isMapUnavailable && (
+                <>
+                    {pins.map((pin) => (
+                        <IconText
+                            key={pin.id}
+                            icon="map-marker-outline"
+                            text={`${pin.label}: ${formatCoordinates(pin)}`}
                         />
-                    </>
-                )}
-            </Caption>
-        </Container>
+                    ))}
+                    <IconText
+                        icon="map-outline"
+                        text={t('tracking.map.unavailable')}
+                    />
+                </>
+            )}
+        </Column>
     )
 }
-
-interface CaptionRowProps {
-    readonly icon: string
-    readonly text: string
-}
-
-function CaptionRow({ icon, text }: CaptionRowProps) {
-    const { colors } = useTheme()
-    return (
-        <Row>
-            <Icon source={icon} size={16} color={colors.onSurfaceVariant} />
-            <CaptionText variant="bodySmall" selectable>
-                {text}
-            </CaptionText>
-        </Row>
-    )
-}
-
-const Container = styled.View`
-    gap: ${({ theme }) => theme.spacing.sm}px;
-`
 
 const MapFrame = styled.View<{ $height: number }>`
     height: ${({ $height }) => $height}px;
     overflow: hidden;
     border-radius: ${({ theme }) => theme.radius.card}px;
     background-color: ${({ theme }) => theme.colors.card};
-`
-
-const Caption = styled.View`
-    gap: ${({ theme }) => theme.spacing.xs}px;
-    padding: 0 ${({ theme }) => theme.spacing.xs}px;
-`
-
-const Row = styled.View`
-    flex-direction: row;
-    align-items: center;
-    gap: ${({ theme }) => theme.spacing.xs}px;
-`
-
-const CaptionText = styled(Text)`
-    flex: 1;
-    color: ${({ theme }) => theme.colors.onSurfaceVariant};
 `

@@ -1,5 +1,5 @@
 import { Text } from 'react-native-paper'
-import styled from 'styled-components/native'
+import { styled } from 'styled-components/native'
 
 import { getToneColors, type Tone } from '../theme/tones'
 

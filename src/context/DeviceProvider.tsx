@@ -1,6 +1,7 @@
-import { createContext, use, type ReactNode } from 'react'
+import { createContext, type ReactNode } from 'react'
 
 import type { Device } from '../device/device'
+import { useRequiredContext } from './useRequiredContext'
 
 const DeviceContext = createContext<Device | null>(null)
 
@@ -14,9 +15,5 @@ export function DeviceProvider({ device, children }: DeviceProviderProps) {
 }
 
 export function useDevice(): Device {
-    const device = use(DeviceContext)
-    if (!device) {
-        throw new Error('useDevice must be called inside DeviceProvider')
-    }
-    return device
+    return useRequiredContext(DeviceContext, 'DeviceProvider')
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Modal } from 'react-native'
 import { Button, Text } from 'react-native-paper'
-import styled from 'styled-components/native'
+import { styled } from 'styled-components/native'
 
 import type { DateTimePickerProps } from './dateTimePicker'
 

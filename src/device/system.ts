@@ -1,25 +1,9 @@
+import type { WallpaperColors } from '../theme/wallpaperTheme'
+
 export interface LocaleSettings {
     /** BCP 47 tags, most preferred first. */
     readonly languageTags: readonly string[]
     readonly uses24HourClock: boolean
-}
-
-/** Material 3 colours derived from the wallpaper. Status colours are excluded on purpose. */
-export interface WallpaperColors {
-    readonly primary: string
-    readonly onPrimary: string
-    readonly primaryContainer: string
-    readonly onPrimaryContainer: string
-    readonly inversePrimary: string
-    readonly secondary: string
-    readonly onSecondary: string
-    readonly secondaryContainer: string
-    readonly onSecondaryContainer: string
-    readonly surface: string
-    readonly surfaceContainerLow: string
-    readonly surfaceContainer: string
-    readonly surfaceContainerHigh: string
-    readonly surfaceContainerHighest: string
 }
 
 export type ColorScheme = 'light' | 'dark'

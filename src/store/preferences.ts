@@ -7,9 +7,14 @@ import type { Language } from '../i18n/i18n'
 export interface Preferences {
     readonly colorScheme: ColorScheme | null
     readonly language: Language | null
+    readonly usesWallpaperColors: boolean
 }
 
-const initialState: Preferences = { colorScheme: null, language: null }
+const initialState: Preferences = {
+    colorScheme: null,
+    language: null,
+    usesWallpaperColors: false,
+}
 
 export const preferencesSlice = createSlice({
     name: 'preferences',

@@ -14,6 +14,12 @@ export interface Geofence extends Coordinates {
     readonly radius_m: number
 }
 
+interface MeasuredPoint extends Coordinates {
+    readonly accuracy_m: number
+}
+
+export type SitePresence = 'inside' | 'outside'
+
 function toRadians(degrees: number): number {
     return (degrees * Math.PI) / 180
 }
@@ -33,7 +39,7 @@ export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
 }
 
 export function isInsideGeofence(
-    point: Coordinates & { readonly accuracy_m: number },
+    point: MeasuredPoint,
     geofence: Geofence,
 ): boolean {
     // accuracy_m widens the geofence so that GPS error never counts against the employee.
@@ -41,4 +47,13 @@ export function isInsideGeofence(
         calculateDistanceM(point, geofence) <=
         geofence.radius_m + point.accuracy_m
     )
+}
+
+/** Returns null for a coarse reading that may or may not be inside. */
+export function classifyPresence(
+    point: MeasuredPoint,
+    geofence: Geofence,
+): SitePresence | null {
+    if (!isInsideGeofence(point, geofence)) return 'outside'
+    return point.accuracy_m <= MAX_ACCURACY_M ? 'inside' : null
 }

@@ -1,6 +1,6 @@
 import { Camera, CameraView } from 'expo-camera'
 import { useImperativeHandle, useRef } from 'react'
-import styled from 'styled-components/native'
+import { styled } from 'styled-components/native'
 
 import type { CameraAdapter, CameraViewProps } from '../camera'
 import { toPermissionStatus, toRequestResult } from './permissions'

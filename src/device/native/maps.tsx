@@ -9,7 +9,7 @@ import MapView, {
     type MapPressEvent,
     type PoiClickEvent,
 } from 'react-native-maps'
-import styled from 'styled-components/native'
+import { styled } from 'styled-components/native'
 
 import type { MapsAdapter, MapViewProps } from '../maps'
 import type { Coordinates } from '../types'

@@ -3,7 +3,8 @@ import {
     isDynamicColorAvailable,
 } from '@expo/ui/jetpack-compose'
 
-import type { ColorScheme, WallpaperColors } from '../system'
+import type { WallpaperColors } from '../../theme/wallpaperTheme'
+import type { ColorScheme } from '../system'
 
 export function getWallpaperColors(
     scheme: ColorScheme,

@@ -1,0 +1,73 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+
+import type { LocationAccess } from '../device/location'
+import type { SitePresence } from '../utils/geofence'
+
+export type TrackingProblem = Exclude<LocationAccess, 'granted'> | 'startFailed'
+
+/** Persisted, because the system can restart the process between two samples. */
+interface TrackingState {
+    problem: TrackingProblem | null
+    /** The entry that the fields below describe. */
+    in_event_id: string | null
+    /** Null makes the next reading a sample, however soon it arrives. */
+    lastSampleTimestamp: number | null
+    presence: SitePresence | null
+    consecutiveOutsideCount: number
+}
+
+interface TakenSample {
+    readonly in_event_id: string
+    readonly timestamp: number
+    readonly presence: SitePresence | null
+}
+
+const initialState: TrackingState = {
+    problem: null,
+    in_event_id: null,
+    lastSampleTimestamp: null,
+    presence: null,
+    consecutiveOutsideCount: 0,
+}
+
+export const trackingSlice = createSlice({
+    name: 'tracking',
+    initialState,
+    reducers: {
+        trackingProblemChanged: (
+            state,
+            { payload }: PayloadAction<TrackingProblem | null>,
+        ) => {
+            state.problem = payload
+        },
+        sampleRequested: (state) => {
+            state.lastSampleTimestamp = null
+        },
+        sampleTaken: (
+            state,
+            { payload: sample }: PayloadAction<TakenSample>,
+        ) => {
+            if (state.in_event_id !== sample.in_event_id) {
+                state.in_event_id = sample.in_event_id
+                state.presence = null
+                state.consecutiveOutsideCount = 0
+            }
+            state.lastSampleTimestamp = sample.timestamp
+            if (sample.presence) {
+                state.presence = sample.presence
+                state.consecutiveOutsideCount =
+                    sample.presence === 'outside'
+                        ? state.consecutiveOutsideCount + 1
+                        : 0
+            }
+        },
+    },
+    selectors: {
+        selectTracking: (state) => state,
+    },
+})
+
+export const { trackingProblemChanged, sampleRequested, sampleTaken } =
+    trackingSlice.actions
+
+export const { selectTracking } = trackingSlice.selectors
