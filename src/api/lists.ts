@@ -18,10 +18,23 @@ export type ListItem<Name extends ListName> =
         ? Item
         : never
 
+function splitWords(camelCaseName: string): string[] {
+    return camelCaseName.split(/(?=[A-Z])/).map((word) => word.toLowerCase())
+}
+
 /** Converts `listTimeEntries` to `/time-entries`. */
 export function getListPath(name: ListName): string {
-    const [, ...resourceWords] = name.split(/(?=[A-Z])/)
-    return `/${resourceWords.join('-').toLowerCase()}`
+    return `/${splitWords(name).slice(1).join('-')}`
+}
+
+/** Converts the generated argument names, such as `userId`, to the API's `user_id`. */
+export function toQueryParams(filters: object): Record<string, unknown> {
+    return Object.fromEntries(
+        Object.entries(filters).map(([name, value]) => [
+            splitWords(name).join('_'),
+            value,
+        ]),
+    )
 }
 
 interface PagedListArguments {
@@ -41,7 +54,10 @@ export const { usePagedListInfiniteQuery } = baseApi.injectEndpoints({
                     nextUrl === null
                         ? {
                               url: path,
-                              params: { ...filters, page_size: PAGE_SIZE },
+                              params: {
+                                  ...toQueryParams(filters),
+                                  page_size: PAGE_SIZE,
+                              },
                           }
                         : buildNextPageRequest(path, nextUrl),
                 providesTags: (_data, _error, { path }) => [

@@ -32,7 +32,7 @@ export type LiveMessage = z.infer<typeof messageSchema>
 export interface LiveConnectionHandlers {
     readonly onMessage: (message: LiveMessage) => void
     readonly onDisconnect: () => void
-    readonly onTokenRejected: () => void
+    readonly onTokenRejected: (token: string) => void
 }
 
 /** An authenticated WebSocket that detects a dead connection and reconnects until it is closed. */
@@ -46,19 +46,20 @@ export class LiveConnection {
 
     constructor(
         private readonly network: NetworkAdapter,
-        private readonly token: string,
+        private readonly getToken: () => string,
         private readonly handlers: LiveConnectionHandlers,
     ) {}
 
     /** Opens a socket at once, replacing the current one. */
     connect(): void {
         this.close()
+        const token = this.getToken()
         const url = `${this.network.apiBaseUrl.replace(/^http/, 'ws')}/ws`
         // A replaced socket can still deliver events, which are ignored.
         const socket = this.network.openSocket(url, {
             onOpen: () => {
                 if (socket === this.socket) {
-                    this.sendMessage({ token: this.token })
+                    this.sendMessage({ token })
                 }
             },
             onMessage: (data) => {
@@ -68,7 +69,7 @@ export class LiveConnection {
             },
             onClose: (code) => {
                 if (socket === this.socket) {
-                    this.handleClose(code)
+                    this.handleClose(code, token)
                 }
             },
         })
@@ -121,11 +122,11 @@ export class LiveConnection {
         }
     }
 
-    private handleClose(code: number): void {
+    private handleClose(code: number, token: string): void {
         if (code === TOKEN_REJECTED_CLOSE_CODE) {
             this.close()
             this.handlers.onDisconnect()
-            this.handlers.onTokenRejected()
+            this.handlers.onTokenRejected(token)
         } else {
             this.scheduleReconnect()
         }

@@ -2,7 +2,12 @@
 const DEPENDENT_RESOURCES: Readonly<Record<string, readonly string[]>> = {
     acknowledgements: ['posts'],
     'activity-events': ['time-entries', 'dashboard'],
-    'checklist-events': ['task-items', 'task-assignments', 'reminders'],
+    'checklist-events': [
+        'task-items',
+        'task-item-summaries',
+        'task-assignments',
+        'reminders',
+    ],
     'clock-events': ['time-entries', 'dashboard', 'reminders'],
     'combined-reports': ['daily-reports'],
     company: ['dashboard', 'reminders'],
@@ -14,7 +19,7 @@ const DEPENDENT_RESOURCES: Readonly<Record<string, readonly string[]>> = {
     me: ['employees'],
     shifts: ['dashboard', 'task-items', 'reminders'],
     sites: ['forms', 'jobs', 'shifts'],
-    'task-assignments': ['task-items', 'reminders'],
+    'task-assignments': ['task-items', 'task-item-summaries', 'reminders'],
     'time-entries': ['clock-events', 'dashboard', 'reminders'],
 }
 

@@ -1,9 +1,10 @@
 import { connectivityChanged, tokenRejected } from '../api/actions'
 import { invalidateResources } from '../api/baseApi'
-import { addTagTypes as allResources } from '../api/generated'
+import { addTagTypes as allResources, generatedApi } from '../api/generated'
 import { LiveConnection, type LiveMessage } from '../api/liveConnection'
 import { getAffectedResources } from '../api/resources'
 import { liveConnectionChanged } from '../store/connectivity'
+import { addStoreListener } from '../store/listeners'
 import { selectToken } from '../store/session'
 import { addResumeListener } from './session/addResumeListener'
 import type { SessionService } from './session/sessionService'
@@ -16,7 +17,7 @@ type PushMessage = Extract<LiveMessage, { type: 'notification' }>
 
 /** Refetches what the server reports as changed, and shows its push messages as notifications. */
 export const startLiveUpdates: SessionService = ({ store, device }) => {
-    const token = selectToken(store.getState()) ?? ''
+    const getToken = () => selectToken(store.getState()) ?? ''
     const shownNotificationIds = new Set<string>()
     const changedResources = new Set<string>()
     let batchTimer: ReturnType<typeof setTimeout> | undefined
@@ -75,22 +76,31 @@ export const startLiveUpdates: SessionService = ({ store, device }) => {
         }
     }
 
-    const connection = new LiveConnection(device.network, token, {
+    const connection = new LiveConnection(device.network, getToken, {
         onMessage: handleMessage,
         onDisconnect: () =>
             store.dispatch(liveConnectionChanged({ isLive: false })),
-        onTokenRejected: () => store.dispatch(tokenRejected(token)),
+        onTokenRejected: (token) => store.dispatch(tokenRejected(token)),
     })
-    const removeResumeListener = addResumeListener(device, () => {
+
+    function connectAndRefetch() {
         connection.connect()
         // Data must also refresh on a network that blocks WebSockets.
         scheduleInvalidation(allResources)
-    })
-    connection.connect()
-    scheduleInvalidation(allResources)
+    }
+
+    const removeResumeListener = addResumeListener(device, connectAndRefetch)
+    const removePasswordListener = store.dispatch(
+        addStoreListener(
+            generatedApi.endpoints.changePassword.matchFulfilled,
+            connectAndRefetch,
+        ),
+    )
+    connectAndRefetch()
 
     return () => {
         removeResumeListener()
+        removePasswordListener()
         clearTimeout(batchTimer)
         connection.close()
         store.dispatch(liveConnectionChanged({ isLive: false }))

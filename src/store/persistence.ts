@@ -4,11 +4,12 @@ import {
     type UnknownAction,
 } from '@reduxjs/toolkit'
 
-import type { StorageAdapter } from '../device/storage'
+import { generatedApi } from '../api/generated'
+import type { Device } from '../device/device'
 import { hasNewOfflineData, saveOfflineCache } from './offline/cache'
 import { rootReducer } from './rootReducer'
 import { selectIsSignedIn } from './session'
-import { saveAccount } from './sessionStorage'
+import { saveAccount, saveToken } from './sessionStorage'
 import { readJson } from './storedJson'
 import type { AppThunk, RootState } from './types'
 
@@ -45,7 +46,8 @@ export function restorePersistedSlices(): AppThunk {
 }
 
 /** Writes state to storage after it changes. The sync queue writes its own items, beforehand. */
-export function createPersistenceMiddleware(storage: StorageAdapter) {
+export function createPersistenceMiddleware(device: Device) {
+    const { storage } = device
     const { startListening, middleware } = createListenerMiddleware<RootState>({
         onError: (error) => console.warn('Store listener failed', error),
     })
@@ -70,6 +72,10 @@ export function createPersistenceMiddleware(storage: StorageAdapter) {
         predicate: (_action, state, previousState) =>
             selectIsSignedIn(state) && hasNewOfflineData(state, previousState),
         effect: (_action, api) => saveOfflineCache(storage, api.getState()),
+    })
+    startListening({
+        matcher: generatedApi.endpoints.changePassword.matchFulfilled,
+        effect: ({ payload }) => saveToken(device, payload.token),
     })
 
     return middleware

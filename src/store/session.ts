@@ -20,12 +20,15 @@ interface SessionState {
     token: string | null
     /** True when the server ended the session, rather than the user. */
     isExpired: boolean
+    /** While true, the server may revoke `token` before its replacement arrives. */
+    isChangingPassword: boolean
 }
 
 const initialState: SessionState = {
     account: null,
     token: null,
     isExpired: false,
+    isChangingPassword: false,
 }
 
 function getAccount({ account }: SessionState): Account {
@@ -42,6 +45,7 @@ export const sessionSlice = createSlice({
         sessionLoaded: (_state, { payload }: PayloadAction<Session>) => ({
             ...payload,
             isExpired: payload.token === null,
+            isChangingPassword: false,
         }),
         signedOut: (state) => {
             state.token = null
@@ -49,13 +53,23 @@ export const sessionSlice = createSlice({
         },
     },
     extraReducers: (builder) => {
-        const { getMe, getCompany } = generatedApi.endpoints
+        const { changePassword, getMe, getCompany } = generatedApi.endpoints
         builder
             .addCase(tokenRejected, (state, { payload: token }) => {
-                if (state.token === token) {
+                if (state.token === token && !state.isChangingPassword) {
                     state.token = null
                     state.isExpired = true
                 }
+            })
+            .addMatcher(changePassword.matchPending, (state) => {
+                state.isChangingPassword = true
+            })
+            .addMatcher(changePassword.matchRejected, (state) => {
+                state.isChangingPassword = false
+            })
+            .addMatcher(changePassword.matchFulfilled, (state, { payload }) => {
+                state.isChangingPassword = false
+                state.token &&= payload.token
             })
             .addMatcher(getMe.matchFulfilled, (state, { payload }) => {
                 if (state.account?.user.id === payload.id) {
@@ -71,7 +85,8 @@ export const sessionSlice = createSlice({
     selectors: {
         selectToken: (state) => state.token,
         selectIsSignedIn: (state) => state.token !== null,
-        selectIsSessionExpired: (state) => state.isExpired,
+        selectExpiredUser: (state) =>
+            state.isExpired ? state.account?.user : undefined,
         selectIsAdmin: (state) => state.account?.user.role === 'admin',
         selectCurrentUser: (state) => getAccount(state).user,
         selectCompany: (state) => getAccount(state).company,
@@ -83,7 +98,7 @@ export const { sessionLoaded, signedOut } = sessionSlice.actions
 export const {
     selectToken,
     selectIsSignedIn,
-    selectIsSessionExpired,
+    selectExpiredUser,
     selectIsAdmin,
     selectCurrentUser,
     selectCompany,

@@ -10,7 +10,11 @@ export function saveAccount(storage: StorageAdapter, account: Account | null) {
     return storage.setItem(ACCOUNT_KEY, JSON.stringify(account))
 }
 
-export function removeToken({ secureStorage }: Device) {
+export function saveToken({ secureStorage }: Device, token: string) {
+    return secureStorage.setItem(TOKEN_KEY, token)
+}
+
+function removeToken({ secureStorage }: Device) {
     return secureStorage.removeItem(TOKEN_KEY)
 }
 
@@ -22,7 +26,7 @@ export async function saveSession(
     // In this order, an interrupted write never pairs one user's token with another's account.
     await removeToken(device)
     await saveAccount(device.storage, account)
-    await device.secureStorage.setItem(TOKEN_KEY, token)
+    await saveToken(device, token)
 }
 
 export async function removeSession(device: Device) {

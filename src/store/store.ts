@@ -30,7 +30,7 @@ export function createStore(device: Device) {
                 immutableCheck: false,
                 serializableCheck: false,
             })
-                .prepend(createPersistenceMiddleware(device.storage))
+                .prepend(createPersistenceMiddleware(device))
                 .concat(baseApi.middleware),
     })
 }

@@ -43,7 +43,7 @@ export function enqueueItem({
                 sequence: (items.at(-1)?.sequence ?? 0) + 1,
                 createdAt: new Date().toISOString(),
                 syncState: 'pending',
-                errorMessage: null,
+                failure: null,
             }
             await writeQueueItem(device.storage, item)
             if (selectCurrentUser(getState()).id === ownerId) {

@@ -15,7 +15,7 @@ export function retryFailedItems(): AppThunk {
             (item): QueueItem => ({
                 ...item,
                 syncState: 'pending',
-                errorMessage: null,
+                failure: null,
                 // The server may have deleted an upload that was never attached to a record.
                 files: item.files.map((file) => ({
                     ...file,

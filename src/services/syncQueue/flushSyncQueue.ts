@@ -3,7 +3,11 @@ import type { RequestContext } from '../../api/sendRequest'
 import { refreshResources } from '../../store/offline/refreshResources'
 import { selectToken } from '../../store/session'
 import { QUEUE_ITEM_KINDS } from '../../store/syncQueue/kinds'
-import type { QueueFile, QueueItem } from '../../store/syncQueue/queueItem'
+import type {
+    QueueFailure,
+    QueueFile,
+    QueueItem,
+} from '../../store/syncQueue/queueItem'
 import { selectQueueItems } from '../../store/syncQueue/selectors'
 import {
     flushFinished,
@@ -39,10 +43,10 @@ function selectNextBatch(state: RootState): QueueItem[] {
 
 function markFailed(
     items: readonly QueueItem[],
-    errorMessage: string,
+    failure: QueueFailure,
 ): AppThunk {
     return updateQueueItems(
-        items.map((item) => ({ ...item, syncState: 'failed', errorMessage })),
+        items.map((item) => ({ ...item, syncState: 'failed', failure })),
     )
 }
 
@@ -75,7 +79,7 @@ function sendNextRequest(
             : await sendBatch(firstItem.kind, batch, context)
 
         if (outcome.type === 'refused') {
-            await dispatch(markFailed(batch, outcome.errorMessage))
+            await dispatch(markFailed(batch, outcome.failure))
         } else if (outcome.type === 'accepted' && file) {
             await dispatch(markUploaded(firstItem, file))
         } else if (outcome.type === 'accepted') {

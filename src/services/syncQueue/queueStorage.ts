@@ -19,7 +19,7 @@ const storedValueSchema = z.object({
     item: z.object({
         id: z.string(),
         kind: z.string().refine((kind) => kind in QUEUE_ITEM_KINDS),
-        payload: z.looseObject({ id: z.string() }),
+        payload: z.unknown(),
         label: z.string(),
         files: z.array(
             z.object({
@@ -33,7 +33,9 @@ const storedValueSchema = z.object({
         sequence: z.number(),
         createdAt: z.string(),
         syncState: z.enum(['pending', 'failed']),
-        errorMessage: z.string().nullable(),
+        failure: z
+            .object({ message: z.string(), status: z.number().nullable() })
+            .nullable(),
     }),
 })
 

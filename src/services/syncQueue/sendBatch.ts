@@ -8,12 +8,16 @@ import {
     QUEUE_ITEM_KINDS,
     type QueueKindName,
 } from '../../store/syncQueue/kinds'
-import type { QueueFile, QueueItem } from '../../store/syncQueue/queueItem'
+import type {
+    QueueFailure,
+    QueueFile,
+    QueueItem,
+} from '../../store/syncQueue/queueItem'
 
 export type SendOutcome =
     | { readonly type: 'accepted' }
     | { readonly type: 'retryLater' }
-    | { readonly type: 'refused'; readonly errorMessage: string }
+    | { readonly type: 'refused'; readonly failure: QueueFailure }
 
 // A 401 also ends the session, which pauses the queue until its owner signs in again.
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429]
@@ -33,7 +37,10 @@ function classifyError(error: ApiError): SendOutcome {
     ) {
         return { type: 'retryLater' }
     }
-    return { type: 'refused', errorMessage: getErrorMessage(error) }
+    return {
+        type: 'refused',
+        failure: { message: getErrorMessage(error), status },
+    }
 }
 
 export async function sendFile(
@@ -44,7 +51,10 @@ export async function sendFile(
     if (!context.device.files.exists(file.path)) {
         return {
             type: 'refused',
-            errorMessage: i18n.t('sync.errors.missingFile'),
+            failure: {
+                message: i18n.t('sync.errors.missingFile'),
+                status: null,
+            },
         }
     }
     const { data, error } = await uploadFile(file, context)

@@ -11,7 +11,7 @@ export const myTimeEntriesQuery = defineOfflineQuery(
     'time-entries',
     async ({ fetchList, user, today }) => {
         const openEntries = await fetchList('listTimeEntries', {
-            user_id: user.id,
+            userId: user.id,
             status: 'open',
         })
         if (openEntries.error) {
@@ -20,8 +20,8 @@ export const myTimeEntriesQuery = defineOfflineQuery(
         const windowStartDate = addCalendarDays(today, -TIME_ENTRY_DAYS_BEFORE)
         const openDate = openEntries.data[0]?.work_date ?? today
         return fetchList('listTimeEntries', {
-            user_id: user.id,
-            start_date: openDate < windowStartDate ? openDate : windowStartDate,
+            userId: user.id,
+            startDate: openDate < windowStartDate ? openDate : windowStartDate,
         })
     },
 )
@@ -31,10 +31,10 @@ export const myShiftsQuery = defineOfflineQuery(
     'shifts',
     ({ fetchList, user, today }) =>
         fetchList('listShifts', {
-            user_id: user.id,
+            userId: user.id,
             status: 'published',
-            start_date: addCalendarDays(today, -SHIFT_DAYS_BEFORE),
-            end_date: addCalendarDays(today, SHIFT_DAYS_AFTER),
+            startDate: addCalendarDays(today, -SHIFT_DAYS_BEFORE),
+            endDate: addCalendarDays(today, SHIFT_DAYS_AFTER),
         }),
 )
 

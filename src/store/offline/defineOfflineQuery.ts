@@ -2,6 +2,7 @@ import { baseApi, getRequestContext } from '../../api/baseApi'
 import { UNREACHABLE_ERROR } from '../../api/errors'
 import {
     getListPath,
+    toQueryParams,
     type ListFilters,
     type ListItem,
     type ListName,
@@ -18,7 +19,7 @@ import {
 } from '../../api/sendRequest'
 import { toLocalDate } from '../../utils/dates'
 import { selectCompany, selectCurrentUser, type Account } from '../session'
-import type { RootState } from '../types'
+import type { AppThunk, RootState } from '../types'
 
 interface OfflineQueryContext extends Account {
     /** The company's date at the time of the request. */
@@ -30,13 +31,28 @@ interface OfflineQueryContext extends Account {
     ) => Promise<ApiResult<ListItem<Name>[]>>
 }
 
+export interface OfflineQuery<Item> {
+    readonly name: string
+    readonly resource: string
+    /** `isLoading` is true during every request, also when older data is present. */
+    readonly selectResult: (state: RootState) => {
+        isLoading: boolean
+        isSuccess: boolean
+        error?: unknown
+    }
+    /** Keeps the last rows after a failed request. */
+    readonly selectData: (state: RootState) => Item[] | undefined
+    readonly subscribe: () => AppThunk<Promise<unknown>>
+    readonly refetch: () => AppThunk<Promise<unknown>>
+}
+
 async function fetchList<Name extends ListName>(
     name: Name,
     filters: object,
     context: RequestContext,
 ): Promise<ApiResult<ListItem<Name>[]>> {
     const url = getListPath(name)
-    const params = { ...filters, page_size: MAX_PAGE_SIZE }
+    const params = { ...toQueryParams(filters), page_size: MAX_PAGE_SIZE }
     const firstPage = await sendRequest({ url, params }, context)
     if (!isPage(firstPage.data)) {
         return { error: firstPage.error ?? UNREACHABLE_ERROR }
@@ -58,7 +74,7 @@ export function defineOfflineQuery<Item>(
     name: string,
     resource: string,
     fetchItems: (context: OfflineQueryContext) => Promise<ApiResult<Item[]>>,
-) {
+): OfflineQuery<Item> {
     const { endpoints } = baseApi.injectEndpoints({
         endpoints: (build) => ({
             [name]: build.query<Item[], undefined>({
@@ -88,8 +104,7 @@ export function defineOfflineQuery<Item>(
         name,
         resource,
         selectResult,
-        selectData: (state: RootState): Item[] | undefined =>
-            selectResult(state).data,
+        selectData: (state) => selectResult(state).data,
         subscribe: () => endpoint.initiate(undefined),
         refetch: () =>
             endpoint.initiate(undefined, {
@@ -98,5 +113,3 @@ export function defineOfflineQuery<Item>(
             }),
     }
 }
-
-export type OfflineQuery<Item> = ReturnType<typeof defineOfflineQuery<Item>>

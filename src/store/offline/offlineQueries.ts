@@ -1,10 +1,11 @@
 import { checklistOfflineQueries } from './checklists'
 import { clockingOfflineQueries } from './clocking'
+import type { OfflineQuery } from './defineOfflineQuery'
 import { documentOfflineQueries } from './documents'
 import { feedOfflineQueries } from './feed'
 
 /** In order of priority: the last queries are the first to be left out of a full cache. */
-export const OFFLINE_QUERIES = [
+export const OFFLINE_QUERIES: readonly OfflineQuery<unknown>[] = [
     ...clockingOfflineQueries,
     ...checklistOfflineQueries,
     ...feedOfflineQueries,

@@ -16,6 +16,13 @@ export interface QueueFile extends UploadFile {
  */
 export type SyncState = 'pending' | 'failed' | 'synced'
 
+export interface QueueFailure {
+    /** Why the item failed, in the user's words. */
+    readonly message: string
+    /** Null when the item failed on the phone, without a request. */
+    readonly status: number | null
+}
+
 export type QueueItem<Name extends QueueKindName = QueueKindName> = {
     [Kind in Name]: {
         /** Equal to `payload.id`. */
@@ -30,8 +37,7 @@ export type QueueItem<Name extends QueueKindName = QueueKindName> = {
         readonly sequence: number
         readonly createdAt: string
         readonly syncState: SyncState
-        /** Why the item failed, in the user's words. */
-        readonly errorMessage: string | null
+        readonly failure: QueueFailure | null
     }
 }[Name]
 

@@ -8,6 +8,8 @@ export function buildCompany(overrides: Partial<Company> = {}): Company {
         first_weekday: 0,
         late_grace_min: 5,
         always_send_shift_reminders: false,
+        is_email_configured: true,
+        is_sms_configured: true,
         ...overrides,
     }
 }

@@ -2,8 +2,6 @@ export const sync = {
     title: 'Saved on this phone',
     view: 'View',
     sendNow: 'Send now',
-    retry: 'Retry',
-    discard: 'Discard',
     addByHand: 'Add hours by hand',
     share: 'Share as text',
     shareHeading: 'Not yet sent from Shiftpin: {{name}}, {{company}}',
@@ -17,7 +15,7 @@ export const sync = {
         failed_other: '{{count}} items were not accepted',
     },
     banner: {
-        offline: 'No signal. You can still clock in and out.',
+        offline: 'No signal. Showing what is saved on this phone.',
         offlineItems_one: 'No signal. {{count}} item saved on this phone.',
         offlineItems_other: 'No signal. {{count}} items saved on this phone.',
     },
@@ -28,11 +26,13 @@ export const sync = {
         '{{count}} saved item could not be read. It is still on this phone. Update the app, and tell your manager.',
     unreadable_other:
         '{{count}} saved items could not be read. They are still on this phone. Update the app, and tell your manager.',
-    empty: {
-        title: 'Everything is sent',
-        description:
-            'What you do without signal waits here, and is sent by itself when signal returns.',
-    },
+    emptyHint:
+        'What you do without signal waits here, and is sent by itself when signal returns.',
+    sent: 'Sent.',
+    stillUnsent_one:
+        '{{count}} item could not be sent. It is still on this phone.',
+    stillUnsent_other:
+        '{{count}} items could not be sent. They are still on this phone.',
     discardDialog: {
         title: 'Discard this item?',
         message:

@@ -4,8 +4,6 @@ export const sync: Translations['sync'] = {
     title: 'Guardado en el teléfono',
     view: 'Ver',
     sendNow: 'Enviar ahora',
-    retry: 'Reintentar',
-    discard: 'Descartar',
     addByHand: 'Añadir horas a mano',
     share: 'Compartir como texto',
     shareHeading: 'Sin enviar desde Shiftpin: {{name}}, {{company}}',
@@ -19,7 +17,7 @@ export const sync: Translations['sync'] = {
         failed_other: 'No se aceptaron {{count}} elementos',
     },
     banner: {
-        offline: 'Sin señal. Puedes seguir fichando.',
+        offline: 'Sin señal. Ves lo guardado en este teléfono.',
         offlineItems_one:
             'Sin señal. {{count}} elemento guardado en este teléfono.',
         offlineItems_other:
@@ -32,11 +30,13 @@ export const sync: Translations['sync'] = {
         'No se pudo leer {{count}} elemento guardado. Sigue en este teléfono. Actualiza la app y avisa a tu responsable.',
     unreadable_other:
         'No se pudieron leer {{count}} elementos guardados. Siguen en este teléfono. Actualiza la app y avisa a tu responsable.',
-    empty: {
-        title: 'Todo está enviado',
-        description:
-            'Lo que hagas sin señal espera aquí y se envía solo cuando vuelve la señal.',
-    },
+    emptyHint:
+        'Lo que hagas sin señal espera aquí y se envía solo cuando vuelve la señal.',
+    sent: 'Enviado.',
+    stillUnsent_one:
+        'No se pudo enviar {{count}} elemento. Sigue en este teléfono.',
+    stillUnsent_other:
+        'No se pudieron enviar {{count}} elementos. Siguen en este teléfono.',
     discardDialog: {
         title: '¿Descartar este elemento?',
         message:

@@ -8,7 +8,13 @@ import type {
 import { i18n } from '../../../i18n/i18n'
 import type { QueueItemKind } from '../queueItemKind'
 
-export type ClockEventPayload = Omit<ClockEventRequest, 'device_time'>
+export interface ClockEventPayload extends Omit<
+    ClockEventRequest,
+    'device_time'
+> {
+    /** Not sent. It identifies the site on the phone even after the shift has been cancelled. */
+    readonly site_id: string
+}
 
 const sampleBatchResponseSchema = z.object({ ids: z.array(z.string()) })
 
@@ -21,6 +27,7 @@ const clockEvent: QueueItemKind<ClockEventPayload> = {
     // The server compares device_time with its own clock, so each attempt sets it anew.
     buildBody: ([payload]) => ({
         ...payload,
+        site_id: undefined,
         device_time: new Date().toISOString(),
     }),
 }

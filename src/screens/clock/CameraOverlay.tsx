@@ -1,0 +1,102 @@
+import { StatusBar } from 'expo-status-bar'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Appbar, Text } from 'react-native-paper'
+import { SafeAreaView } from 'react-native-safe-area-context'
+import Svg, { Ellipse } from 'react-native-svg'
+import { styled } from 'styled-components/native'
+
+import { Column, Fill } from '../../components/layout'
+import { goBack } from '../../components/navigation/goBack'
+
+// The controls lie on a camera image, so their colours do not follow the theme.
+export const OVERLAY_COLOR = '#FFFFFF'
+const SCRIM_COLOR = 'rgba(0, 0, 0, 0.35)'
+
+interface CameraOverlayProps {
+    readonly title: string
+    readonly status: ReactNode
+    readonly instruction: string
+    readonly canClose: boolean
+    readonly children: ReactNode
+}
+
+export function CameraOverlay({
+    title,
+    status,
+    instruction,
+    canClose,
+    children,
+}: CameraOverlayProps) {
+    const { t } = useTranslation()
+
+    return (
+        <Overlay edges={['bottom']}>
+            <StatusBar style="light" />
+            <Header mode="small">
+                <Appbar.Action
+                    icon="close"
+                    color={OVERLAY_COLOR}
+                    accessibilityLabel={t('common.cancel')}
+                    disabled={!canClose}
+                    onPress={goBack}
+                />
+                <Appbar.Content title={title} color={OVERLAY_COLOR} />
+            </Header>
+            <Status aria-live="polite">{status}</Status>
+            <Fill aria-hidden>
+                <Svg width="100%" height="100%" viewBox="0 0 390 440">
+                    <Ellipse
+                        cx={195}
+                        cy={220}
+                        rx={130}
+                        ry={175}
+                        fill="none"
+                        stroke={OVERLAY_COLOR}
+                        strokeWidth={3}
+                    />
+                </Svg>
+            </Fill>
+            <Controls $gap="lg">
+                <Instruction variant="bodyLarge">{instruction}</Instruction>
+                {children}
+            </Controls>
+        </Overlay>
+    )
+}
+
+export const CameraBackground = styled(Fill)`
+    background-color: ${({ theme }) => theme.colors.scrim};
+`
+
+const Overlay = styled(SafeAreaView)`
+    position: absolute;
+    width: 100%;
+    height: 100%;
+    background-color: ${SCRIM_COLOR};
+`
+
+const Header = styled(Appbar.Header)`
+    background-color: transparent;
+`
+
+const Status = styled.View`
+    flex-direction: row;
+    justify-content: center;
+    padding: 0px ${({ theme }) => theme.spacing.lg}px;
+`
+
+const Controls = styled(Column)`
+    padding: ${({ theme }) => theme.spacing.xl}px;
+`
+
+const Instruction = styled(Text)`
+    align-self: center;
+    overflow: hidden;
+    padding: ${({ theme }) => theme.spacing.xs}px
+        ${({ theme }) => theme.spacing.md}px;
+    border-radius: ${({ theme }) => theme.radius.card}px;
+    background-color: ${SCRIM_COLOR};
+    color: ${OVERLAY_COLOR};
+    text-align: center;
+`
