@@ -1,12 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal } from 'react-native'
-import { Appbar } from 'react-native-paper'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { styled } from 'styled-components/native'
 
+import { FullScreenModal } from './FullScreenModal'
 import { IconButton } from './IconButton'
-import { Fill, Row } from './layout'
+import { Row } from './layout'
 import { MediaImage, type MediaReference } from './MediaImage'
 import { SecondaryText } from './typography'
 
@@ -25,7 +23,6 @@ export function PhotoViewer({
     onClose,
 }: PhotoViewerProps) {
     const { t } = useTranslation()
-    const insets = useSafeAreaInsets()
     const [index, setIndex] = useState(initialIndex)
     const photo = photos[index]
     const positionLabel = t('common.photos.position', {
@@ -34,57 +31,37 @@ export function PhotoViewer({
     })
 
     return (
-        <Modal
-            animationType="fade"
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={title}
-            onRequestClose={onClose}
-        >
-            <Container style={{ paddingBottom: insets.bottom }}>
-                <Appbar.Header mode="small">
+        <FullScreenModal title={title} onClose={onClose}>
+            {photo && (
+                <MediaImage
+                    media={photo}
+                    label={positionLabel}
+                    contentFit="contain"
+                    style={{ flex: 1 }}
+                />
+            )}
+            {photos.length > 1 && (
+                <Controls>
                     <IconButton
-                        icon="close"
-                        label={t('common.close')}
-                        onPress={onClose}
+                        icon="chevron-left"
+                        label={t('common.photos.previous')}
+                        disabled={index === 0}
+                        onPress={() => setIndex(index - 1)}
                     />
-                    <Appbar.Content title={title} />
-                </Appbar.Header>
-                {photo && (
-                    <MediaImage
-                        media={photo}
-                        label={positionLabel}
-                        contentFit="contain"
-                        style={{ flex: 1 }}
+                    <SecondaryText variant="labelLarge">
+                        {positionLabel}
+                    </SecondaryText>
+                    <IconButton
+                        icon="chevron-right"
+                        label={t('common.photos.next')}
+                        disabled={index === photos.length - 1}
+                        onPress={() => setIndex(index + 1)}
                     />
-                )}
-                {photos.length > 1 && (
-                    <Controls>
-                        <IconButton
-                            icon="chevron-left"
-                            label={t('common.photos.previous')}
-                            disabled={index === 0}
-                            onPress={() => setIndex(index - 1)}
-                        />
-                        <SecondaryText variant="labelLarge">
-                            {positionLabel}
-                        </SecondaryText>
-                        <IconButton
-                            icon="chevron-right"
-                            label={t('common.photos.next')}
-                            disabled={index === photos.length - 1}
-                            onPress={() => setIndex(index + 1)}
-                        />
-                    </Controls>
-                )}
-            </Container>
-        </Modal>
+                </Controls>
+            )}
+        </FullScreenModal>
     )
 }
-
-const Container = styled(Fill)`
-    background-color: ${({ theme }) => theme.colors.background};
-`
 
 const Controls = styled(Row)`
     justify-content: space-between;

@@ -9,8 +9,9 @@ import { styled } from 'styled-components/native'
 
 import type { ButtonAction } from './Button'
 import { IconButton } from './IconButton'
-import { Column, Fill } from './layout'
+import { Column, Fill, Page } from './layout'
 import { goBack } from './navigation/goBack'
+import { SyncStatusButton } from './SyncStatusButton'
 
 interface ScreenProps {
     readonly title: string
@@ -37,7 +38,7 @@ function ScreenFrame({
     children,
 }: ScreenFrameProps) {
     return (
-        <Container>
+        <Page>
             <Appbar.Header mode="small">
                 {navigationButton}
                 <Appbar.Content title={title} />
@@ -59,7 +60,7 @@ function ScreenFrame({
                     </Footer>
                 </KeyboardStickyView>
             ) : null}
-        </Container>
+        </Page>
     )
 }
 
@@ -99,16 +100,17 @@ export function TabScreen({ actions, ...props }: ScreenProps) {
                     }
                 />
             }
-            actions={actions}
+            actions={
+                <>
+                    {actions}
+                    <SyncStatusButton />
+                </>
+            }
             bottomInset={0}
             {...props}
         />
     )
 }
-
-const Container = styled(Fill)`
-    background-color: ${({ theme }) => theme.colors.background};
-`
 
 const FloatingButton = styled(FAB)`
     position: absolute;

@@ -24,6 +24,10 @@ export const Fill = styled.View`
     flex: 1;
 `
 
+export const Page = styled(Fill)`
+    background-color: ${({ theme }) => theme.colors.background};
+`
+
 /** Controls that stay fixed between a screen's header and its scrolling content. */
 export const Toolbar = styled(Column)`
     gap: ${({ theme }) => theme.spacing.sm}px;

@@ -1,15 +1,14 @@
 import type { ErrorBoundaryProps } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { styled } from 'styled-components/native'
 
 import { EmptyState } from '../../components/EmptyState'
-import { Fill } from '../../components/layout'
+import { Page } from '../../components/layout'
 
 export default function CrashScreen({ retry }: Readonly<ErrorBoundaryProps>) {
     const { t } = useTranslation()
 
     return (
-        <Container>
+        <Page>
             <EmptyState
                 icon="alert-circle-outline"
                 tone="error"
@@ -20,10 +19,6 @@ export default function CrashScreen({ retry }: Readonly<ErrorBoundaryProps>) {
                     onPress: () => void retry(),
                 }}
             />
-        </Container>
+        </Page>
     )
 }
-
-const Container = styled(Fill)`
-    background-color: ${({ theme }) => theme.colors.background};
-`

@@ -1,3 +1,6 @@
+import { startDocumentCacheCleanup } from '../documentCache'
 import type { SessionService } from './sessionService'
 
-export const documentServices: readonly SessionService[] = []
+export const documentServices: readonly SessionService[] = [
+    startDocumentCacheCleanup,
+]

@@ -52,6 +52,10 @@ export const common = {
         discardTitle: 'Discard your changes?',
         discardMessage: 'What you entered has not been saved.',
         keepEditing: 'Keep editing',
+        draftRestored: 'Your draft was kept.',
+        discardDraftTitle: 'Discard this draft?',
+        discardDraftMessage:
+            'It has not been sent, and cannot be brought back.',
     },
     photos: {
         title: 'Photos',

@@ -1,1 +1,36 @@
-export const documents = {}
+export const documents = {
+    title: 'Site documents',
+    fileCount_zero: 'No files',
+    fileCount_one: '{{count}} file',
+    fileCount_other: '{{count}} files',
+    cachedCount: '{{cachedCount}} of {{fileCount}} on this phone',
+    cached: 'On this phone',
+    notCached: 'Not downloaded',
+    saveAll: 'Save all for offline',
+    saving: 'Saving…',
+    saved: 'Every file is now on this phone.',
+    offlineHint: 'Files on this phone open without signal.',
+    add: 'Add file',
+    added: '{{title}} added.',
+    tooLarge: 'This file is too large. The limit is {{limit}} MB.',
+    remove: 'Remove {{title}}',
+    removeTitle: 'Remove this file?',
+    removeMessage: '{{title}} will no longer be available to anyone.',
+    removed: '{{title}} removed.',
+    noSites: {
+        title: 'No sites yet',
+        description:
+            'Plans, permits and instructions are kept under each site.',
+        action: 'Add a site',
+    },
+    empty: {
+        title: 'No files for this site',
+        admin: 'Add plans, permits and instructions: PDF, photo, text or Office files.',
+        employee: 'Files that your manager adds will appear here.',
+    },
+    viewer: {
+        failedTitle: 'This file cannot be shown here',
+        failedDescription: 'Another app on your phone may be able to open it.',
+        openElsewhere: 'Open in another app',
+    },
+}

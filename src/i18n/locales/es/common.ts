@@ -54,6 +54,9 @@ export const common: Translations['common'] = {
         discardTitle: '¿Descartar los cambios?',
         discardMessage: 'Lo que escribiste no se ha guardado.',
         keepEditing: 'Seguir editando',
+        draftRestored: 'Tu borrador sigue aquí.',
+        discardDraftTitle: '¿Descartar este borrador?',
+        discardDraftMessage: 'No se ha enviado y no se podrá recuperar.',
     },
     photos: {
         title: 'Fotos',

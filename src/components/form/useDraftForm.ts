@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react'
+import type { DefaultValues, FieldValues } from 'react-hook-form'
+import type { z } from 'zod'
+
+import { useDraft } from '../../hooks/useDraft'
+import { useValidatedForm } from './useValidatedForm'
+
+/** A validated form whose values are stored on each change and restored after a restart. */
+export function useDraftForm<Values extends FieldValues>(
+    formName: string,
+    schema: z.ZodType<Values, Values>,
+    emptyValues: DefaultValues<NoInfer<Values>>,
+) {
+    const { initialDraft, saveDraft, clearDraft } = useDraft<Values>(formName)
+    const form = useValidatedForm(schema, { ...emptyValues, ...initialDraft })
+    const [isRestored, setIsRestored] = useState(initialDraft !== undefined)
+
+    useEffect(
+        () =>
+            form.subscribe({
+                formState: { values: true },
+                callback: ({ values, name }) => {
+                    // A submission or a reset has no field name, and must not store the draft again.
+                    if (name !== undefined) {
+                        saveDraft(values)
+                    }
+                },
+            }),
+        [form, saveDraft],
+    )
+
+    const discardDraft = () => {
+        form.reset(emptyValues)
+        clearDraft()
+        setIsRestored(false)
+    }
+
+    return { form, isRestored, clearDraft, discardDraft }
+}

@@ -1,0 +1,8 @@
+/** Replaces the characters that a path or a file URI would misread. */
+export function toSafeFileName(fileName: string): string {
+    return fileName.replace(/^\.|[\\/:*?"<>|#%[\]{}^`]/g, '_')
+}
+
+export function removeExtension(fileName: string): string {
+    return fileName.replace(/(.)\.\w+$/, '$1')
+}
