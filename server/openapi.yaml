@@ -2649,6 +2649,22 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /system-status:
+    get:
+      operationId: getSystemStatus
+      tags:
+      - system-status
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SystemStatus'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /task-assignments:
     get:
       operationId: listTaskAssignments
@@ -7254,6 +7270,30 @@ components:
       - start
       - user_id
       - user_name
+    SystemStatus:
+      type: object
+      properties:
+        worker_running:
+          type: boolean
+        worker_last_seen_at:
+          type: string
+          format: date-time
+          nullable: true
+        email_configured:
+          type: boolean
+        sms_configured:
+          type: boolean
+        failing_email_count:
+          type: integer
+        failing_sms_count:
+          type: integer
+      required:
+      - email_configured
+      - failing_email_count
+      - failing_sms_count
+      - sms_configured
+      - worker_last_seen_at
+      - worker_running
     TaskAllocation:
       type: object
       properties:

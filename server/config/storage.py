@@ -25,7 +25,7 @@ def build_database_settings(data_directory: Path) -> dict[str, Any]:
         }
     if database["ENGINE"] == "django.db.backends.sqlite3":
         database["OPTIONS"] = SQLITE_OPTIONS
-    return {"default": database}
+    return {"default": {**database, "CONN_MAX_AGE": None, "CONN_HEALTH_CHECKS": True}}
 
 
 def build_storage_settings() -> dict[str, Any]:

@@ -27,6 +27,7 @@ export const addTagTypes = [
   "shifts",
   "site-documents",
   "sites",
+  "system-status",
   "task-assignments",
   "task-items",
   "task-templates",
@@ -983,6 +984,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["sites"],
       }),
+      getSystemStatus: build.query<
+        GetSystemStatusApiResponse,
+        GetSystemStatusApiArg
+      >({
+        query: () => ({ url: `/system-status` }),
+        providesTags: ["system-status"],
+      }),
       listTaskAssignments: build.query<
         ListTaskAssignmentsApiResponse,
         ListTaskAssignmentsApiArg
@@ -1817,6 +1825,8 @@ export type UpdateSiteApiArg = {
   id: string;
   patchedSiteRequest: PatchedSiteRequest;
 };
+export type GetSystemStatusApiResponse = /** status 200  */ SystemStatus;
+export type GetSystemStatusApiArg = void;
 export type ListTaskAssignmentsApiResponse =
   /** status 200  */ PaginatedTaskAssignmentList;
 export type ListTaskAssignmentsApiArg = {
@@ -2890,6 +2900,14 @@ export type PatchedSiteRequest = {
   manager_ids?: string[];
   active?: boolean;
 };
+export type SystemStatus = {
+  worker_running: boolean;
+  worker_last_seen_at: string | null;
+  email_configured: boolean;
+  sms_configured: boolean;
+  failing_email_count: number;
+  failing_sms_count: number;
+};
 export type ChecklistDefinition = {
   text: string;
   requires_photo: boolean;
@@ -3449,6 +3467,7 @@ export const {
   useCreateSiteMutation,
   useGetSiteQuery,
   useUpdateSiteMutation,
+  useGetSystemStatusQuery,
   useListTaskAssignmentsQuery,
   useCreateTaskAssignmentMutation,
   useGetTaskAssignmentQuery,

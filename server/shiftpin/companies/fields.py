@@ -16,6 +16,8 @@ MAX_ID_COUNT = 2000
 class CompanyManyRelatedField(serializers.ManyRelatedField):
     """Resolves at most `max_length` ids in one query, in their order and without duplicates."""
 
+    child_relation: "CompanyRelatedField[Any]"
+
     def __init__(self, *, max_length: int, **kwargs: Any) -> None:
         super().__init__(**kwargs)
         self.max_length = max_length
@@ -36,8 +38,8 @@ class CompanyRelatedField(serializers.PrimaryKeyRelatedField[ModelT]):
 
     default_error_messages = {"does_not_exist": _("This item can't be found.")}
 
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(pk_field=serializers.UUIDField(), **kwargs)
+    def __init__(self, *, queryset: QuerySet[ModelT] | None = None, **kwargs: Any) -> None:
+        super().__init__(queryset=queryset, pk_field=serializers.UUIDField(), **kwargs)
 
     @classmethod
     def many_init(cls, *args: Any, **kwargs: Any) -> CompanyManyRelatedField:
@@ -49,4 +51,7 @@ class CompanyRelatedField(serializers.PrimaryKeyRelatedField[ModelT]):
 
     def get_queryset(self) -> QuerySet[ModelT]:
         user = get_request_user(self.context["request"])
-        return super().get_queryset().filter(company_id=user.company_id)
+        queryset = super().get_queryset()
+        if queryset is None:
+            raise TypeError(f"{type(self).__name__} needs a queryset argument to be writable")
+        return queryset.filter(company_id=user.company_id)

@@ -3,7 +3,8 @@ from typing import Any
 
 from django.db.models import DateTimeField, QuerySet
 from django.utils.translation import gettext as _
-from django_filters import rest_framework as filters
+from django_filters.filters import DateFilter
+from django_filters.rest_framework import FilterSet
 from django_filters.utils import get_model_field
 from rest_framework.exceptions import ValidationError
 
@@ -12,12 +13,12 @@ from shiftpin.core.time import get_day_bounds
 from shiftpin.core.validators import validate_year
 
 
-class CalendarDateFilter(filters.DateFilter):
+class CalendarDateFilter(DateFilter):
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, input_formats=["%Y-%m-%d"], validators=[validate_year], **kwargs)
 
 
-class DateRangeFilterSet(filters.FilterSet):
+class DateRangeFilterSet(FilterSet):
     """Inclusive `start_date` and `end_date` filters on `date_field`.
 
     A DateTimeField is compared with the bounds of those days in the company's time zone.

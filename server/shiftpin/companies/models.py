@@ -11,6 +11,7 @@ from django.utils.translation import gettext as _
 from phonenumber_field.modelfields import PhoneNumberField
 
 from shiftpin.core.models import BaseModel
+from shiftpin.core.text import normalize_text
 
 
 @cache
@@ -60,6 +61,13 @@ class Language(models.TextChoices):
     SPANISH = "es"
 
 
+class NormalizedNameField(models.TextField[str, str]):
+    """A copy of `name` for searching and sorting. Unlike save(), pre_save runs in bulk_create."""
+
+    def pre_save(self, model_instance: Any, add: bool) -> str:
+        return normalize_text(model_instance.name)
+
+
 class UserManager(BaseUserManager["User"]):
     def get_by_natural_key(self, username: str | None) -> "User":
         return self.get(email=(username or "").lower())
@@ -68,6 +76,7 @@ class UserManager(BaseUserManager["User"]):
 class User(CompanyModel, AbstractBaseUser):
     role = models.CharField(max_length=16, choices=Role.choices, default=Role.EMPLOYEE)
     name = models.CharField(max_length=200)
+    normalized_name = NormalizedNameField(default="", editable=False)
     email = models.EmailField(unique=True)
     mobile = PhoneNumberField(blank=True)
     employee_number = models.CharField(max_length=50, blank=True)
@@ -88,7 +97,7 @@ class User(CompanyModel, AbstractBaseUser):
     class Meta:
         constraints = (models.UniqueConstraint(Lower("email"), name="user_email_unique_lower"),)
         indexes = (
-            models.Index(fields=["company", "name"]),
+            models.Index(fields=["company", "normalized_name"]),
             models.Index(fields=["company", "role"]),
         )
 

@@ -2,14 +2,14 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from django.db import connection
+from django.http import HttpRequest
 from rest_framework.exceptions import NotAuthenticated
-from rest_framework.request import Request
 
 from shiftpin.companies.models import User
 
 
-def get_request_user(request: Request) -> User:
-    if not isinstance(request.user, User):
+def get_request_user(request: HttpRequest | None) -> User:
+    if request is None or not isinstance(request.user, User):
         raise NotAuthenticated
     return request.user
 

@@ -10,6 +10,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from shiftpin.core.errors import ConflictError
+from shiftpin.core.parsers import get_body_value
 from shiftpin.core.transactions import write_transaction
 
 ModelT = TypeVar("ModelT", bound=models.Model)
@@ -20,7 +21,7 @@ def find_replayed_record(
 ) -> ModelT | None:
     """Return the caller's stored record with the request's `id`; another user's id is a 409."""
     try:
-        record_id = UUID(str(request.data.get("id")))
+        record_id = UUID(str(get_body_value(request, "id")))
     except ValueError:
         return None
     record = model._default_manager.filter(pk=record_id).first()

@@ -8,12 +8,18 @@ from django.conf import settings
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ParseError, ValidationError
 from rest_framework.parsers import JSONParser
+from rest_framework.request import Request
 
 from shiftpin.core.errors import PayloadTooLargeError
 
 MAX_JSON_DEPTH = 16
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode an unpaired surrogate.
 UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
+
+
+def get_body_value(request: Request, field_name: str) -> object:
+    """Return one unvalidated field of the request body, or None."""
+    return request.data.get(field_name) if isinstance(request.data, dict) else None
 
 
 def validate_json_value(value: object, path: tuple[str, ...] = ()) -> None:

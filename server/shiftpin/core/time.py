@@ -4,7 +4,7 @@ from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from django.utils import dateformat, timezone
-from django.utils.functional import Promise, lazy
+from django.utils.functional import lazy
 
 # Dates outside this range are input errors, and date arithmetic overflows near years 1 and 9999.
 # The range includes 1970, to which a phone's clock can reset.
@@ -46,11 +46,11 @@ def format_local_time(instant: datetime, zone: ZoneInfo) -> str:
     return f"{instant.astimezone(zone):%H:%M}"
 
 
-def format_day(local_date: date) -> Promise:
+def format_day(local_date: date) -> str:
     """Return "Mon 7 Dec", in the language that is active when the result is rendered."""
     return _format_lazily(local_date, "D j M")
 
 
-def format_local_datetime(instant: datetime, zone: ZoneInfo) -> Promise:
+def format_local_datetime(instant: datetime, zone: ZoneInfo) -> str:
     """Return "Mon 7 Dec 09:00", in the language that is active when the result is rendered."""
     return _format_lazily(instant.astimezone(zone), "D j M H:i")

@@ -7,6 +7,8 @@ from shiftpin.companies.fields import CompanyRelatedField
 from shiftpin.companies.users import get_request_user
 from shiftpin.media.models import MediaFile
 
+PHOTO_ERROR_MESSAGES = {"does_not_exist": _("This photo can't be found. Add it again.")}
+
 
 class OwnMediaField(CompanyRelatedField[MediaFile]):
     """The id of a file that the caller uploaded."""
@@ -14,10 +16,10 @@ class OwnMediaField(CompanyRelatedField[MediaFile]):
     default_error_messages = {"does_not_exist": _("This file can't be found. Add it again.")}
 
     def __init__(self, *, images_only: bool = False, **kwargs: Any) -> None:
+        if images_only:
+            kwargs.setdefault("error_messages", PHOTO_ERROR_MESSAGES)
         super().__init__(**kwargs)
         self.images_only = images_only
-        if images_only:
-            self.error_messages["does_not_exist"] = _("This photo can't be found. Add it again.")
 
     def get_queryset(self) -> QuerySet[MediaFile]:
         uploads = MediaFile.objects.filter(uploader=get_request_user(self.context["request"]))

@@ -1,4 +1,6 @@
+import re
 import uuid
+from urllib.parse import unquote
 
 from django.core.files import File
 from django.db import IntegrityError
@@ -9,6 +11,12 @@ from shiftpin.media.content_types import detect_content_type
 from shiftpin.media.models import MediaFile
 
 
+def clean_file_name(uploaded_name: str) -> str:
+    # React Native's FormData percent-encodes the name.
+    base_name = re.split(r"[/\\]", unquote(uploaded_name))[-1]
+    return "".join(character for character in base_name if character.isprintable())
+
+
 def store_media_file(
     *, uploader: User, file: "File[bytes]", media_id: uuid.UUID | None = None
 ) -> MediaFile:
@@ -16,7 +24,7 @@ def store_media_file(
         id=media_id or uuid.uuid4(),
         company_id=uploader.company_id,
         uploader=uploader,
-        file_name=file.name or "",
+        file_name=clean_file_name(file.name or ""),
         content_type=detect_content_type(file),
         size_bytes=file.size,
     )

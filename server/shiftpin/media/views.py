@@ -22,6 +22,11 @@ DOWNLOAD_HEADERS = {
 }
 
 
+class MediaFileResponse(FileResponse):
+    # Each block crosses from the request's thread to the event loop; the default is 4 KB.
+    block_size = 256 * 1024
+
+
 class MediaViewSet(CompanyScopedViewSet[MediaFile]):
     queryset = MediaFile.objects.all()
     serializer_class = MediaFileSerializer
@@ -55,7 +60,7 @@ class MediaViewSet(CompanyScopedViewSet[MediaFile]):
         media_file = self.get_object()
         if not media_file.is_visible_to(get_request_user(request)):
             raise NotFound
-        return FileResponse(
+        return MediaFileResponse(
             media_file.file.open("rb"),
             content_type=media_file.content_type,
             filename=media_file.file_name,

@@ -16,7 +16,14 @@ from shiftpin.notifications.messages import DEFAULT_LIFETIME
 from shiftpin.notifications.models import Fallback, Notification
 from shiftpin.notifications.push_gateway import PushData, get_push_gateway
 
-__all__ = ["Fallback", "NotificationDraft", "build_push_data", "create_notifications"]
+__all__ = [
+    "Fallback",
+    "NotificationDraft",
+    "acknowledge_notification",
+    "build_push_data",
+    "create_notifications",
+    "list_unacknowledged_notifications",
+]
 
 logger = logging.getLogger(__name__)
 
@@ -120,3 +127,22 @@ def create_notifications(drafts: Iterable[NotificationDraft]) -> list[Notificati
         notifications = [candidate for candidate in candidates if candidate.id in inserted]
         transaction.on_commit(lambda: push_notifications(notifications), robust=True)
     return notifications
+
+
+def list_unacknowledged_notifications(recipient: User) -> list[Notification]:
+    """Return the pushes that a socket missed and that have not fallen back yet."""
+    notifications = Notification.objects.filter(
+        recipient=recipient,
+        send_push=True,
+        acknowledged_at=None,
+        fallback_at__isnull=False,
+        expires_at__gt=timezone.now(),
+    )
+    return list(notifications.order_by("created_at"))
+
+
+@write_transaction()
+def acknowledge_notification(*, recipient: User, notification_id: uuid.UUID) -> None:
+    notifications = Notification.objects.filter(id=notification_id, recipient=recipient)
+    notifications.filter(acknowledged_at=None).update(acknowledged_at=timezone.now())
+    notifications.filter(always_fall_back=False).update(fallback_at=None)

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from shiftpin.operations.views import SystemStatusView
+
+urlpatterns = [path("system-status", SystemStatusView.as_view())]
