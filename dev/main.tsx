@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client'
 import { Provider } from 'react-redux'
 
 import { AppRoot } from '../src/AppRoot'
+import { registerBackgroundTasks } from '../src/services/backgroundTasks'
 import { createStore } from '../src/store/store'
 import type { Coordinates } from '../src/utils/geofence'
 import { createPreviewDevice } from './device/createPreviewDevice'
@@ -20,6 +21,7 @@ async function startPreview() {
         loadRoboto(),
     ])
     const store = createStore(device)
+    registerBackgroundTasks({ store, device })
     window.preview = controls
 
     registerRootComponent(function PreviewApp() {

@@ -1,8 +1,5 @@
-import {
-    myShiftsQuery,
-    myTimeEntriesQuery,
-    sitesQuery,
-} from '../src/store/offline/clocking'
+import { selectClockState } from '../src/store/clockState'
+import { myShiftsQuery, sitesQuery } from '../src/store/offline/clocking'
 import type { RootState } from '../src/store/types'
 import type { Coordinates } from '../src/utils/geofence'
 import { settings } from './state'
@@ -10,13 +7,10 @@ import { settings } from './state'
 const POSITION_WITHOUT_SITES = { lat: 40.7128, lng: -74.006 }
 
 function selectCurrentSiteId(state: RootState): string | undefined {
-    const openEntry = myTimeEntriesQuery
-        .selectData(state)
-        ?.find(({ status }) => status === 'open')
     const nextShift = myShiftsQuery
         .selectData(state)
         ?.find(({ end }) => Date.parse(end) > Date.now())
-    return (openEntry ?? nextShift)?.site_id
+    return (selectClockState(state) ?? nextShift)?.site_id
 }
 
 /** Returns the site that the `onSite` and `away` positions refer to. */

@@ -1,5 +1,8 @@
-import { useAppSelector } from '../../src/store/hooks'
+import { selectClockState } from '../../src/store/clockState'
+import { useAppDispatch, useAppSelector } from '../../src/store/hooks'
 import { sitesQuery } from '../../src/store/offline/clocking'
+import { sampleTaken } from '../../src/store/tracking'
+import type { AppThunk } from '../../src/store/types'
 import { output } from '../state'
 import { SettingChoice } from './SettingChoice'
 import { usePreviewState } from './usePreviewState'
@@ -10,7 +13,18 @@ const PERMISSION_VALUES = {
     Denied: 'denied',
 } as const
 
+/** Resets the time of the last sample first, so that the app need not wait 5 minutes. */
+function emitSampleNow(): AppThunk {
+    return async (dispatch, getState) => {
+        const in_event_id = selectClockState(getState())?.in_event_id
+        if (!in_event_id) return
+        dispatch(sampleTaken({ in_event_id, timestamp: 0, presence: null }))
+        await window.preview.emitBackgroundReading(Date.now())
+    }
+}
+
 export function PhoneControls() {
+    const dispatch = useAppDispatch()
     const sites = useAppSelector(sitesQuery.selectData) ?? []
     const { isTracking, quickActions } = usePreviewState(output)
 
@@ -53,9 +67,7 @@ export function PhoneControls() {
                 <button
                     disabled={!isTracking}
                     title="Available while clocked in"
-                    onClick={() =>
-                        void window.preview.emitBackgroundReading(Date.now())
-                    }
+                    onClick={() => void dispatch(emitSampleNow())}
                 >
                     Emit background sample
                 </button>

@@ -13,7 +13,7 @@ import { saveAccount, saveToken } from './sessionStorage'
 import { readJson } from './storedJson'
 import type { AppThunk, RootState } from './types'
 
-const PERSISTED_SLICE_NAMES = ['drafts', 'preferences'] as const
+const PERSISTED_SLICE_NAMES = ['drafts', 'preferences', 'tracking'] as const
 
 type PersistedSliceName = (typeof PERSISTED_SLICE_NAMES)[number]
 

@@ -6,6 +6,7 @@ import { draftsSlice } from './drafts'
 import { preferencesSlice } from './preferences'
 import { sessionSlice } from './session'
 import { syncQueueSlice } from './syncQueue/slice'
+import { trackingSlice } from './tracking'
 
 export const rootReducer = combineSlices(
     baseApi,
@@ -14,4 +15,5 @@ export const rootReducer = combineSlices(
     preferencesSlice,
     sessionSlice,
     syncQueueSlice,
+    trackingSlice,
 )

@@ -10,8 +10,7 @@ interface TrackingState {
     problem: TrackingProblem | null
     /** The entry that the fields below describe. */
     in_event_id: string | null
-    /** Null makes the next reading a sample, however soon it arrives. */
-    lastSampleTimestamp: number | null
+    lastSampleTimestamp: number
     presence: SitePresence | null
     consecutiveOutsideCount: number
 }
@@ -25,7 +24,7 @@ interface TakenSample {
 const initialState: TrackingState = {
     problem: null,
     in_event_id: null,
-    lastSampleTimestamp: null,
+    lastSampleTimestamp: 0,
     presence: null,
     consecutiveOutsideCount: 0,
 }
@@ -39,9 +38,6 @@ export const trackingSlice = createSlice({
             { payload }: PayloadAction<TrackingProblem | null>,
         ) => {
             state.problem = payload
-        },
-        sampleRequested: (state) => {
-            state.lastSampleTimestamp = null
         },
         sampleTaken: (
             state,
@@ -67,7 +63,6 @@ export const trackingSlice = createSlice({
     },
 })
 
-export const { trackingProblemChanged, sampleRequested, sampleTaken } =
-    trackingSlice.actions
+export const { trackingProblemChanged, sampleTaken } = trackingSlice.actions
 
 export const { selectTracking } = trackingSlice.selectors

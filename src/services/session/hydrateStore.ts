@@ -1,11 +1,13 @@
 import { restorePersistedSlices } from '../../store/persistence'
 import { loadSession } from '../../store/sessionStorage'
 import type { AppThunk } from '../../store/types'
+import { applyLanguage } from '../language'
 import { openSession } from './openSession'
 
 function loadStoredState(): AppThunk {
     return async (dispatch, _getState, { device }) => {
         await dispatch(restorePersistedSlices())
+        dispatch(applyLanguage())
         const session = await loadSession(device)
         if (session) {
             await dispatch(openSession(session))

@@ -1,0 +1,91 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ListCard } from '../../components/Card'
+import { IconAvatar } from '../../components/IconAvatar'
+import { ListRow } from '../../components/ListRow'
+import { SectionHeader } from '../../components/SectionHeader'
+import { useDevice } from '../../context/DeviceProvider'
+import { useAsyncAction } from '../../hooks/useAsyncAction'
+import { LocationConsentSheet } from '../tracking/LocationConsent'
+import type { PermissionsProps } from './usePermissions'
+
+const ROWS = [
+    { name: 'camera', icon: 'camera-outline', missingTone: 'error' },
+    { name: 'location', icon: 'map-marker-outline', missingTone: 'error' },
+    {
+        name: 'backgroundLocation',
+        icon: 'map-marker-path',
+        missingTone: 'secondary',
+    },
+] as const
+
+type PermissionName = (typeof ROWS)[number]['name']
+
+export function PermissionsSection({
+    permissions,
+    onChange,
+}: PermissionsProps) {
+    const { t } = useTranslation()
+    const { camera, system } = useDevice()
+    const [consentSubject, setConsentSubject] = useState<PermissionName | null>(
+        null,
+    )
+
+    const changePermission = useAsyncAction(async (name: PermissionName) => {
+        if (permissions[name] === 'servicesOff') {
+            await system.openLocationSettings()
+        } else if (permissions[name] !== 'undetermined') {
+            await system.openSettings()
+        } else if (name === 'camera') {
+            await camera.requestPermission()
+            onChange()
+        } else {
+            setConsentSubject(name)
+        }
+    })
+
+    function describePermission(name: PermissionName) {
+        const status = permissions[name]
+        return status === 'denied' || status === 'undetermined'
+            ? t(`settings.permissions.${name}.missing`)
+            : t(`settings.permissions.${status}`)
+    }
+
+    function handleConsentClose() {
+        setConsentSubject(null)
+        onChange()
+    }
+
+    return (
+        <>
+            <SectionHeader title={t('settings.permissions.title')} />
+            <ListCard>
+                {ROWS.map(({ name, icon, missingTone }) => (
+                    <ListRow
+                        key={name}
+                        leading={
+                            <IconAvatar
+                                icon={icon}
+                                tone={
+                                    permissions[name] === 'granted'
+                                        ? 'success'
+                                        : missingTone
+                                }
+                            />
+                        }
+                        title={t(`settings.permissions.${name}.title`)}
+                        description={describePermission(name)}
+                        onPress={() => changePermission.run(name)}
+                    />
+                ))}
+            </ListCard>
+            {consentSubject && (
+                <LocationConsentSheet
+                    includesBackground={consentSubject === 'backgroundLocation'}
+                    onClose={handleConsentClose}
+                />
+            )}
+        </>
+    )
+}

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '../../components/Button'
+import { ListCard } from '../../components/Card'
+import { IconAvatar } from '../../components/IconAvatar'
+import { ListRow } from '../../components/ListRow'
+import { Sheet } from '../../components/Sheet'
+import { useDevice } from '../../context/DeviceProvider'
+import { useAsyncAction } from '../../hooks/useAsyncAction'
+
+const FACTS = [
+    { key: 'what', icon: 'crosshairs-gps' },
+    { key: 'when', icon: 'clock-outline' },
+    { key: 'who', icon: 'account-eye-outline' },
+] as const
+
+export interface LocationConsentProps {
+    readonly includesBackground?: boolean
+    /** Called after the system prompt, whatever the answer. */
+    readonly onAccept: () => void
+    readonly onDecline: () => void
+}
+
+/** The disclosure that app stores require before a location prompt, and the prompt itself. */
+export function LocationConsent({
+    includesBackground = false,
+    onAccept,
+    onDecline,
+}: LocationConsentProps) {
+    const { t } = useTranslation()
+    const { location } = useDevice()
+    const request = useAsyncAction(async () => {
+        const access = await location.requestAccess()
+        if (includesBackground && access === 'granted') {
+            await location.requestBackgroundPermission()
+        }
+        onAccept()
+    })
+
+    return (
+        <>
+            <ListCard>
+                {FACTS.map(({ key, icon }) => (
+                    <ListRow
+                        key={key}
+                        leading={<IconAvatar icon={icon} />}
+                        title={t(`tracking.disclosure.${key}.title`)}
+                        description={t(`tracking.disclosure.${key}.body`)}
+                    />
+                ))}
+            </ListCard>
+            <Button
+                mode="contained"
+                loading={request.isRunning}
+                onPress={() => request.run()}
+            >
+                {t('tracking.disclosure.accept')}
+            </Button>
+            <Button onPress={onDecline}>
+                {t('tracking.disclosure.decline')}
+            </Button>
+        </>
+    )
+}
+
+interface LocationConsentSheetProps {
+    readonly includesBackground?: boolean
+    readonly onClose: () => void
+}
+
+export function LocationConsentSheet({
+    includesBackground,
+    onClose,
+}: LocationConsentSheetProps) {
+    const { t } = useTranslation()
+
+    return (
+        <Sheet title={t('tracking.disclosure.title')} onClose={onClose}>
+            <LocationConsent
+                includesBackground={includesBackground}
+                onAccept={onClose}
+                onDecline={onClose}
+            />
+        </Sheet>
+    )
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next'
+import { styled } from 'styled-components/native'
+
+import { Notice } from '../../components/Notice'
+import { SecondaryText } from '../../components/typography'
+import { useDevice } from '../../context/DeviceProvider'
+import { useDisclosure } from '../../hooks/useDisclosure'
+import { reconcileTracking } from '../../services/tracking/locationTracking'
+import { selectClockState } from '../../store/clockState'
+import { useAppDispatch, useAppSelector } from '../../store/hooks'
+import { selectTracking, type TrackingProblem } from '../../store/tracking'
+import { LocationConsentSheet } from './LocationConsent'
+
+const REMEDIES = {
+    undetermined: 'allow',
+    denied: 'openSettings',
+    approximate: 'openSettings',
+    servicesOff: 'turnOn',
+    startFailed: 'retry',
+} as const
+
+function ProblemNotice({ problem }: Readonly<{ problem: TrackingProblem }>) {
+    const { t } = useTranslation()
+    const dispatch = useAppDispatch()
+    const { system } = useDevice()
+    const consentSheet = useDisclosure()
+
+    const remedy = REMEDIES[problem]
+    const handlers = {
+        allow: consentSheet.open,
+        openSettings: () => void system.openSettings(),
+        turnOn: () => void system.openLocationSettings(),
+        retry: () => void dispatch(reconcileTracking()),
+    }
+
+    function handleConsentClose() {
+        consentSheet.close()
+        handlers.retry()
+    }
+
+    return (
+        <>
+            <Notice
+                tone="warning"
+                icon="map-marker-alert-outline"
+                message={t(`tracking.problems.${problem}`)}
+                action={{
+                    label: t(`tracking.remedies.${remedy}`),
+                    onPress: handlers[remedy],
+                }}
+            />
+            {consentSheet.isOpen && (
+                <LocationConsentSheet onClose={handleConsentClose} />
+            )}
+        </>
+    )
+}
+
+/** Tells a clocked-in user whether their location is being sampled, or how to make it so. */
+export default function TrackingNotice() {
+    const { t } = useTranslation()
+    const isOnBreak = useAppSelector(
+        (state) => selectClockState(state)?.isOnBreak,
+    )
+    const problem = useAppSelector((state) => selectTracking(state).problem)
+
+    if (problem && !isOnBreak) return <ProblemNotice problem={problem} />
+
+    return (
+        <Caption variant="bodySmall">
+            {t(isOnBreak ? 'tracking.paused' : 'tracking.active')}
+        </Caption>
+    )
+}
+
+const Caption = styled(SecondaryText)`
+    text-align: center;
+`
