@@ -7,10 +7,13 @@ import { Appbar, FAB } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { styled } from 'styled-components/native'
 
+import { useIsOffline } from '../hooks/useIsOffline'
 import type { ButtonAction } from './Button'
 import { IconButton } from './IconButton'
-import { Column, Fill, Page } from './layout'
+import { Column, Fill, Page, Toolbar } from './layout'
 import { goBack } from './navigation/goBack'
+import { Notice } from './Notice'
+import { SyncBanner } from './SyncBanner'
 import { SyncStatusButton } from './SyncStatusButton'
 
 interface ScreenProps {
@@ -25,6 +28,7 @@ interface ScreenProps {
 
 interface ScreenFrameProps extends ScreenProps {
     readonly navigationButton: ReactNode
+    readonly banner: ReactNode
     readonly bottomInset: number
 }
 
@@ -34,6 +38,7 @@ function ScreenFrame({
     actions,
     footer,
     fab,
+    banner,
     bottomInset,
     children,
 }: ScreenFrameProps) {
@@ -44,6 +49,7 @@ function ScreenFrame({
                 <Appbar.Content title={title} />
                 {actions}
             </Appbar.Header>
+            {banner}
             <Fill>
                 {children}
                 {fab && (
@@ -68,6 +74,7 @@ function ScreenFrame({
 export function Screen(props: ScreenProps) {
     const { t } = useTranslation()
     const insets = useSafeAreaInsets()
+    const isOffline = useIsOffline()
 
     return (
         <ScreenFrame
@@ -77,6 +84,17 @@ export function Screen(props: ScreenProps) {
                     label={t('common.back')}
                     onPress={goBack}
                 />
+            }
+            banner={
+                isOffline && (
+                    <Toolbar>
+                        <Notice
+                            tone="warning"
+                            icon="cloud-off-outline"
+                            message={t('sync.banner.offline')}
+                        />
+                    </Toolbar>
+                )
             }
             bottomInset={insets.bottom}
             {...props}
@@ -106,6 +124,7 @@ export function TabScreen({ actions, ...props }: ScreenProps) {
                     <SyncStatusButton />
                 </>
             }
+            banner={<SyncBanner />}
             bottomInset={0}
             {...props}
         />

@@ -1,20 +1,16 @@
 import { Stack } from 'expo-router'
 
 import { useIsAdmin } from '../../hooks/useIsAdmin'
+import { useQuickActionNavigation } from '../../hooks/useQuickActionNavigation'
 import { useAppSelector } from '../../store/hooks'
 import { selectIsSignedIn } from '../../store/session'
 
 // A deep link opens above the tabs, so that going back leads to them.
 export const unstable_settings = { anchor: '(drawer)' }
 
-export default function SignedInLayout() {
-    const isSignedIn = useAppSelector(selectIsSignedIn)
+function SignedInStack() {
     const isAdmin = useIsAdmin()
-
-    // Every screen below requires a user, so none may render between sign-out and the redirect.
-    if (!isSignedIn) {
-        return null
-    }
+    useQuickActionNavigation()
 
     return (
         <Stack screenOptions={{ headerShown: false }}>
@@ -24,4 +20,9 @@ export default function SignedInLayout() {
             </Stack.Protected>
         </Stack>
     )
+}
+
+export default function SignedInLayout() {
+    // Every screen below requires a user, so none may render between sign-out and the redirect.
+    return useAppSelector(selectIsSignedIn) ? <SignedInStack /> : null
 }
