@@ -1,5 +1,5 @@
 import math
-from datetime import date, datetime
+from datetime import datetime
 from typing import Any, TypeVar
 
 from django.db import models
@@ -15,22 +15,20 @@ ModelT = TypeVar("ModelT", bound=models.Model)
 class InstantField(serializers.DateTimeField):
     default_error_messages = {"missing_offset": _("The time must include a time zone offset.")}
 
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        self.validators.append(validate_year)
+
     def enforce_timezone(self, value: datetime) -> datetime:
         if timezone.is_naive(value):
             self.fail("missing_offset")
         return super().enforce_timezone(value)
 
-    def to_internal_value(self, value: Any) -> datetime:
-        instant = super().to_internal_value(value)
-        validate_year(instant)
-        return instant
-
 
 class CalendarDateField(serializers.DateField):
-    def to_internal_value(self, value: Any) -> date:
-        parsed_date = super().to_internal_value(value)
-        validate_year(parsed_date)
-        return parsed_date
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        self.validators.append(validate_year)
 
 
 class FiniteFloatField(serializers.FloatField):
