@@ -1,0 +1,53 @@
+import type { TFunction } from 'i18next'
+import { useTranslation } from 'react-i18next'
+
+import type { FlagDetail } from '../../api/generated'
+import { type StatusAppearance, StatusChip } from '../../components/StatusChip'
+import { useFormatters } from '../../hooks/useFormatters'
+
+const APPEARANCES: Record<FlagDetail['flag'], StatusAppearance> = {
+    outside_fence: { tone: 'warning', icon: 'map-marker-alert-outline' },
+    no_location: { tone: 'warning', icon: 'crosshairs-question' },
+    mock_location: { tone: 'error', icon: 'incognito' },
+    late_sync: { tone: 'warning', icon: 'cloud-clock-outline' },
+    clock_skew: { tone: 'warning', icon: 'clock-alert-outline' },
+    left_site: { tone: 'error', icon: 'map-marker-off-outline' },
+    tracking_gap: { tone: 'warning', icon: 'crosshairs-off' },
+    missing_clock_out: { tone: 'warning', icon: 'timer-alert-outline' },
+    long_break: { tone: 'warning', icon: 'coffee-outline' },
+    edited: { tone: 'warning', icon: 'pencil-outline' },
+    event_conflict: { tone: 'error', icon: 'alert-outline' },
+}
+
+interface FlagChipsProps {
+    readonly flag_details: readonly FlagDetail[]
+}
+
+/** "25 min", "3 h" or "3 h 5 min", for use inside a sentence. */
+export function describeMinutes(totalMinutes: number, t: TFunction): string {
+    const hours = Math.floor(totalMinutes / 60)
+    const minutes = totalMinutes % 60
+    if (hours === 0) {
+        return t('timeEntries.duration.minutes', { minutes })
+    }
+    return minutes === 0
+        ? t('timeEntries.duration.hours', { hours })
+        : t('timeEntries.duration.hoursAndMinutes', { hours, minutes })
+}
+
+/** One chip for each flag, as a sentence with the flag's value. */
+export function FlagChips({ flag_details }: FlagChipsProps) {
+    const { t } = useTranslation()
+    const { formatDistance } = useFormatters()
+
+    return flag_details.map(({ flag, value }) => {
+        const amount = value ?? 0
+        const sentence =
+            flag === 'clock_skew' && amount < 0 ? 'clock_skew_behind' : flag
+        const label = t(`timeEntries.flags.${sentence}`, {
+            distance: formatDistance(amount),
+            duration: describeMinutes(Math.abs(amount), t),
+        })
+        return <StatusChip key={flag} {...APPEARANCES[flag]} label={label} />
+    })
+}
