@@ -68,7 +68,8 @@ export default defineConfig({
         },
         {
             name: 'preview',
-            command: `npx expo export --no-minify --platform web dev && npx sirv dev/dist --single --quiet --port ${PREVIEW_PORT}`,
+            // Expo takes the word after --no-minify as its value, so the project directory must not follow it.
+            command: `npx expo export --platform web --no-minify --output-dir dist dev && npx sirv dev/dist --single --quiet --port ${PREVIEW_PORT}`,
             env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
             url: PREVIEW_URL,
             reuseExistingServer: true,

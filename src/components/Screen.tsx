@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { styled } from 'styled-components/native'
 
 import { useIsOffline } from '../hooks/useIsOffline'
+import { AlertsButton } from './AlertsButton'
 import type { ButtonAction } from './Button'
 import { IconButton } from './IconButton'
 import { Column, Fill, Page, Toolbar } from './layout'
@@ -122,6 +123,7 @@ export function TabScreen({ actions, ...props }: ScreenProps) {
                 <>
                     {actions}
                     <SyncStatusButton />
+                    <AlertsButton />
                 </>
             }
             banner={<SyncBanner />}

@@ -38,7 +38,7 @@ class ShiftViewSet(CompanyModelViewSet[Shift]):
     permission_classes = (IsAdminOrReadOnly,)
     filterset_class = ShiftFilterSet
     owner_field = "user"
-    ordering = ("start",)
+    ordering = ("start", "user__name")
 
     def get_queryset(self) -> QuerySet[Shift]:
         shifts = super().get_queryset()

@@ -1,1 +1,72 @@
-export const leave = {}
+export const leave = {
+    title: 'Leave',
+    detailTitle: 'Leave request',
+    request: 'Request leave',
+    add: 'Add leave',
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    dayCount_one: '{{count}} day',
+    dayCount_other: '{{count}} days',
+    requestedAt: 'Asked {{time}}',
+    approvedBy: 'Approved by {{name}}',
+    declinedBy: 'Declined by {{name}}',
+    willBeTold: '{{name}} will be told.',
+    reason: 'Reason (optional)',
+    types: {
+        annual: 'Annual leave',
+        sick: 'Sick leave',
+        unpaid: 'Unpaid leave',
+        other: 'Other leave',
+    },
+    statuses: {
+        pending: 'Pending',
+        approved: 'Approved',
+        declined: 'Declined',
+        withdrawn: 'Withdrawn',
+    },
+    sections: {
+        pending: 'Waiting for an answer',
+        closed: 'Decided',
+    },
+    empty: {
+        title: 'No leave requests',
+        employee: 'Ask for time off here. You will be notified of the answer.',
+        admin: 'Requests appear here for you to approve or decline.',
+    },
+    form: {
+        type: 'Type',
+        note: 'Note (optional)',
+        endBeforeStart: 'The last day cannot be before the first day.',
+        submit: 'Send request',
+        sent: 'Request sent',
+        added: 'Request added',
+    },
+    shifts: {
+        title: 'Shifts on these days',
+        empty: 'No shifts are affected',
+        hint: 'Leave does not remove shifts. Open one to reassign or cancel it.',
+    },
+    approve: {
+        action: 'Approve',
+        done: 'Leave approved',
+    },
+    decline: {
+        action: 'Decline',
+        confirmTitle: 'Decline this request?',
+        confirm: 'Decline request',
+        done: 'Request declined',
+    },
+    cancel: {
+        action: 'Cancel leave',
+        confirmTitle: 'Cancel this leave?',
+        confirm: 'Yes, cancel it',
+        done: 'Leave cancelled',
+    },
+    withdraw: {
+        action: 'Withdraw request',
+        confirmTitle: 'Withdraw this request?',
+        confirmMessage: 'Your manager will be told. You can ask again later.',
+        confirm: 'Withdraw',
+        done: 'Request withdrawn',
+    },
+}

@@ -1,0 +1,42 @@
+import type { LeaveRequest } from '../../api/generated'
+import type { StatusAppearance } from '../../components/StatusChip'
+import type { Formatters } from '../../i18n/formatters'
+import { countDaysBetween, type DateRange } from '../../utils/dates'
+
+export const LEAVE_TYPES = [
+    'annual',
+    'sick',
+    'unpaid',
+    'other',
+] as const satisfies LeaveRequest['type'][]
+
+export const LEAVE_TYPE_ICONS: Record<LeaveRequest['type'], string> = {
+    annual: 'beach',
+    sick: 'medical-bag',
+    unpaid: 'cash-off',
+    other: 'calendar-account-outline',
+}
+
+export const LEAVE_STATUS_APPEARANCE: Record<
+    LeaveRequest['status'],
+    StatusAppearance
+> = {
+    pending: { tone: 'secondary', icon: 'timer-sand' },
+    approved: { tone: 'success', icon: 'check' },
+    declined: { tone: 'error', icon: 'close' },
+    withdrawn: { tone: 'secondary', icon: 'undo' },
+}
+
+/** Counts calendar days, including the first and the last. */
+export function countLeaveDays({ start_date, end_date }: DateRange): number {
+    return countDaysBetween(start_date, end_date) + 1
+}
+
+export function formatLeaveDates(
+    range: DateRange,
+    { formatDate, formatDateRange }: Formatters,
+): string {
+    return range.start_date === range.end_date
+        ? formatDate(range.start_date)
+        : formatDateRange(range)
+}
