@@ -48,7 +48,7 @@ const Container = styled(Column)`
     flex-grow: 1;
     align-items: center;
     justify-content: center;
-    padding: ${({ theme }) => theme.spacing.xl}px;
+    padding: 48px ${({ theme }) => theme.spacing.xl}px;
 `
 
 const Title = styled(Text)`

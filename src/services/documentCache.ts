@@ -20,13 +20,35 @@ export type RemoteFile = Pick<
 /** Emits the path of each file that finishes downloading. */
 export const downloadEmitter = createEmitter<string>()
 
+export function getCacheDirectory(userId: string): string {
+    return `${CACHE_DIRECTORY}/${userId}`
+}
+
 export function getCachedFile(
     userId: string,
     { file_id, file_name, content_type }: RemoteFile,
 ): StoredFile {
     return {
-        path: `${CACHE_DIRECTORY}/${userId}/${file_id}/${toSafeFileName(file_name)}`,
+        path: `${getCacheDirectory(userId)}/${file_id}/${toSafeFileName(file_name)}`,
         mimeType: content_type,
+    }
+}
+
+export function downloadMedia(fileId: string, path: string): AppThunk {
+    return async (_dispatch, getState, { device }) => {
+        try {
+            await device.files.download({
+                url: `${device.network.apiBaseUrl}/media/${fileId}`,
+                token: selectToken(getState()) ?? '',
+                path,
+            })
+        } catch (error) {
+            const downloadError = new Error(
+                `Download of fileId ${fileId} failed`,
+                { cause: error },
+            )
+            throw Object.assign(downloadError, UNREACHABLE_ERROR)
+        }
     }
 }
 
@@ -34,25 +56,12 @@ export function getCachedFile(
 export function cacheFile(
     remoteFile: RemoteFile,
 ): AppThunk<Promise<StoredFile>> {
-    return async (_dispatch, getState, { device }) => {
+    return async (dispatch, getState, { device }) => {
         const file = getCachedFile(selectCurrentUser(getState()).id, remoteFile)
-        if (device.files.exists(file.path)) {
-            return file
+        if (!device.files.exists(file.path)) {
+            await dispatch(downloadMedia(remoteFile.file_id, file.path))
+            downloadEmitter.emit(file.path)
         }
-        try {
-            await device.files.download({
-                url: `${device.network.apiBaseUrl}/media/${remoteFile.file_id}`,
-                token: selectToken(getState()) ?? '',
-                path: file.path,
-            })
-        } catch (error) {
-            const downloadError = new Error(
-                `Download of file_id ${remoteFile.file_id} failed`,
-                { cause: error },
-            )
-            throw Object.assign(downloadError, UNREACHABLE_ERROR)
-        }
-        downloadEmitter.emit(file.path)
         return file
     }
 }
@@ -90,7 +99,7 @@ export const startDocumentCacheCleanup: SessionService = ({
         files
             .listFiles(CACHE_DIRECTORY)
             .filter(
-                (path) => !path.startsWith(`${CACHE_DIRECTORY}/${userId}/`),
+                (path) => !path.startsWith(`${getCacheDirectory(userId)}/`),
             ),
     )
     return store.dispatch(
