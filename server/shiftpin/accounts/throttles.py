@@ -1,5 +1,6 @@
 from rest_framework.request import Request
 
+from shiftpin.core.parsers import get_body_value
 from shiftpin.core.throttling import AddressThrottle, DatabaseThrottle, UserThrottle
 
 
@@ -7,7 +8,7 @@ class AccountThrottle(DatabaseThrottle):
     """Counts by the submitted `email`, whether or not it has an account."""
 
     def get_subject(self, request: Request) -> str:
-        return str(request.data.get("email")).strip().lower()
+        return str(get_body_value(request, "email")).strip().lower()
 
 
 class SignInAccountThrottle(AccountThrottle):

@@ -15,4 +15,6 @@ def issue_token(user: User) -> str:
 @write_transaction()
 def revoke_token(user: User) -> None:
     Token.objects.filter(user=user).delete()
+    # A signed-out phone cancels its local reminders, so the server must send them again.
+    user.devices.all().delete()
     close_user_sockets(user_id=user.id)

@@ -28,7 +28,6 @@ from shiftpin.companies.users import get_request_user
 from shiftpin.core.transactions import write_transaction
 from shiftpin.media.sharing import share_with_company
 from shiftpin.notifications.live_updates import PublishChangesMixin
-from shiftpin.notifications.models import Device
 
 
 class SignInView(APIView):
@@ -54,10 +53,7 @@ class SignInView(APIView):
 class SignOutView(APIView):
     @extend_schema(operation_id="signOut", request=None, responses={204: None})
     def post(self, request: Request) -> Response:
-        user = get_request_user(request)
-        with write_transaction():
-            revoke_token(user)
-            Device.objects.filter(user=user).delete()
+        revoke_token(get_request_user(request))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

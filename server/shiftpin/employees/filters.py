@@ -4,6 +4,7 @@ from django_filters import rest_framework as filters
 from shiftpin.companies.filters import CalendarDateFilter
 from shiftpin.companies.models import Role, User
 from shiftpin.companies.users import get_request_user
+from shiftpin.core.text import normalize_text
 from shiftpin.core.time import get_local_today
 from shiftpin.employees.models import Licence, LicenceStatus, get_expiry_range
 
@@ -17,7 +18,9 @@ class EmployeeFilterSet(filters.FilterSet):
     def filter_search(self, queryset: QuerySet[User], name: str, value: str) -> QuerySet[User]:
         is_admin = get_request_user(self.request).is_admin
         for term in value.split():
-            condition = Q(name__icontains=term) | Q(subcontractor_company__icontains=term)
+            condition = Q(normalized_name__contains=normalize_text(term)) | Q(
+                subcontractor_company__icontains=term
+            )
             # Matching private fields would let an employee infer their values.
             if is_admin:
                 condition |= Q(email__istartswith=term) | Q(employee_number__icontains=term)

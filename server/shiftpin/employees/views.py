@@ -42,7 +42,7 @@ class EmployeeViewSet(PublishChangesMixin, CompanyModelViewSet[User]):
     permission_classes = (IsAdminOrReadOnly,)
     http_method_names = ["get", "head", "post", "patch"]
     filterset_class = EmployeeFilterSet
-    ordering = ("name",)
+    ordering = ("normalized_name",)
     related_resources = ("me", "licences", "sites")
 
     def get_serializer_class(self) -> type[BaseSerializer[Any]]:

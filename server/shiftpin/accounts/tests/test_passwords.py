@@ -8,6 +8,7 @@ from shiftpin.accounts.tests.codes import INVALID_CODE_ERROR, build_wrong_code, 
 from shiftpin.companies.tests.clients import get_error
 from shiftpin.companies.tests.factories import PASSWORD, UserFactory
 from shiftpin.notifications.models import OutgoingMessage
+from shiftpin.notifications.tests.factories import DeviceFactory
 
 NEW_PASSWORD = "a-new-long-password"
 UNKNOWN_EMAIL = "nobody@example.com"
@@ -140,6 +141,14 @@ def test_change_revokes_the_previous_token(employee_client):
     change_password(employee_client)
 
     assert employee_client.get("/me").status_code == 401
+
+
+def test_change_deletes_device_registrations(employee_client, employee):
+    DeviceFactory(user=employee)
+
+    change_password(employee_client)
+
+    assert not employee.devices.exists()
 
 
 def test_change_returns_a_valid_token(employee_client):

@@ -33,7 +33,7 @@ def store_import(rows: list[EmployeeRow], *, admin: User) -> ImportPlan:
         [*new_users, *plan.get_users(ImportAction.UPDATE)],
         update_conflicts=True,
         unique_fields=["id"],
-        update_fields=[*IMPORT_FIELDS, "updated_at"],
+        update_fields=[*IMPORT_FIELDS, "normalized_name", "updated_at"],
     )
     enforce_admin_rules(admin.company)
     send_invitations(new_users)

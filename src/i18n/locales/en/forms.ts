@@ -36,7 +36,6 @@ export const forms = {
     previewHelp: 'This is what people see when they clock in.',
     checkAnswers: 'Check answers',
     previewValid: 'These answers would be accepted',
-    archive: 'Archive form',
     archiveMessage: 'Its sites stop asking it. Past answers are kept.',
     optionalLabel: '{{label}} (optional)',
     yes: 'Yes',

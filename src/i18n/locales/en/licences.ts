@@ -1,1 +1,39 @@
-export const licences = {}
+export const licences = {
+    title: 'Licences',
+    add: 'Add licence',
+    edit: 'Edit licence',
+    saved: 'Licence saved',
+    delete: 'Delete licence',
+    deleteTitle: 'Delete this licence?',
+    deleteMessage: 'It leaves the profile, and its reminders stop.',
+    deleted: 'Licence deleted',
+    statuses: {
+        valid: 'Valid',
+        expiring: 'Expiring',
+        expired: 'Expired',
+    },
+    expiresOn: 'Expires {{date}}',
+    expiredOn: 'Expired {{date}}',
+    expiredCount_one: '{{count}} expired',
+    expiredCount_other: '{{count}} expired',
+    expiringCount_one: '{{count}} expiring',
+    expiringCount_other: '{{count}} expiring',
+    empty: {
+        title: 'No licences',
+        description:
+            'Add licences and certificates to be told before they expire.',
+        askManager: 'Admins add licences and certificates here.',
+        filtered: 'None has this status. Clear the filter to see them all.',
+    },
+    name: 'Licence or certificate',
+    number: 'Number (optional)',
+    expiryDate: 'Expiry date',
+    expiryHelp:
+        'The holder and admins are told 30 days before, 7 days before and on the day.',
+    scan: 'Scan (optional)',
+    scanHelp: 'Only the holder and admins can see it.',
+    scanOf: 'Scan of {{title}}',
+    viewScan: 'View scan',
+    removeScan: 'Remove scan',
+    chooseFile: 'Choose file',
+}

@@ -40,7 +40,6 @@ export const forms: Translations['forms'] = {
     previewHelp: 'Esto es lo que se ve al fichar la entrada.',
     checkAnswers: 'Comprobar respuestas',
     previewValid: 'Estas respuestas se aceptarían',
-    archive: 'Archivar formulario',
     archiveMessage:
         'Sus sitios dejarán de pedirlo. Las respuestas anteriores se conservan.',
     optionalLabel: '{{label}} (opcional)',

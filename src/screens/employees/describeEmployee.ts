@@ -1,0 +1,19 @@
+import type { TFunction } from 'i18next'
+
+import type { Employee, Profile } from '../../api/generated'
+
+export type Person = Employee | Profile
+
+/** Returns a line such as "Subcontractor · Reid Plumbing · NB-125". */
+export function describeEmployee(person: Person, t: TFunction): string {
+    const { role, is_subcontractor, subcontractor_company, employee_number } =
+        person
+    return [
+        (role === 'admin' || !is_subcontractor) && t(`employees.roles.${role}`),
+        is_subcontractor && t('employees.fields.is_subcontractor'),
+        is_subcontractor && subcontractor_company,
+        employee_number,
+    ]
+        .filter(Boolean)
+        .join(' · ')
+}

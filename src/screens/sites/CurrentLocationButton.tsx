@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '../../components/Button'
+import { useDevice } from '../../context/DeviceProvider'
+import { useSnackbar } from '../../context/SnackbarProvider'
+import type { Coordinates } from '../../device/types'
+import { useAsyncAction } from '../../hooks/useAsyncAction'
+import { acquireLocationFix } from '../../services/locationFix'
+
+interface CurrentLocationButtonProps {
+    readonly onLocate: (coordinates: Coordinates) => void
+}
+
+export function CurrentLocationButton({
+    onLocate,
+}: CurrentLocationButtonProps) {
+    const { t } = useTranslation()
+    const { location, system } = useDevice()
+    const showSnackbar = useSnackbar()
+
+    const findLocation = useAsyncAction(async () => {
+        const access = await location.requestAccess()
+        if (access !== 'granted') {
+            const openSettings =
+                access === 'servicesOff'
+                    ? system.openLocationSettings
+                    : system.openSettings
+            showSnackbar(t('sites.locationBlocked'), {
+                label: t('common.photos.openSettings'),
+                onPress: () => void openSettings(),
+            })
+            return
+        }
+        const fix = await acquireLocationFix(location)
+        if (fix) {
+            onLocate(fix)
+        } else {
+            showSnackbar(t('sites.locationNotFound'))
+        }
+    })
+
+    return (
+        <Button
+            mode="contained-tonal"
+            icon="crosshairs-gps"
+            loading={findLocation.isRunning}
+            onPress={() => findLocation.run()}
+        >
+            {t('sites.useMyLocation')}
+        </Button>
+    )
+}

@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import { useGetSiteQuery, useUpdateSiteMutation } from '../../api/generated'
+import { RecordLoader } from '../../components/RecordLoader'
+import { SiteForm } from './SiteForm'
+
+export default function EditSiteScreen() {
+    const { t } = useTranslation()
+    const { id } = useLocalSearchParams<{ id: string }>()
+    const siteQuery = useGetSiteQuery({ id })
+    const [updateSite] = useUpdateSiteMutation()
+
+    return (
+        <RecordLoader title={t('sites.edit')} query={siteQuery}>
+            {(site) => (
+                <SiteForm
+                    site={site}
+                    onSave={(patchedSiteRequest) =>
+                        updateSite({ id, patchedSiteRequest }).unwrap()
+                    }
+                />
+            )}
+        </RecordLoader>
+    )
+}
