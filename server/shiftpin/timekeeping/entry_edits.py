@@ -108,7 +108,7 @@ def edit_time_entry(
     edit_reason: str,
     expected_updated_at: datetime | None = None,
 ) -> None:
-    """Apply changes to start, end, break_minutes, site, job or task. An end closes an open entry."""
+    """Change start, end, break_minutes, site, job or task. An end closes an open entry."""
     lock_entry(
         entry,
         allowed_statuses=ADMIN_EDITABLE_STATUSES if editor.is_admin else EMPLOYEE_EDITABLE_STATUSES,

@@ -97,7 +97,11 @@ class TimeEntry(FlaggedModel, JobAndTaskModel):
             models.Index(fields=["company", "status", "work_date", "start"]),
             models.Index(fields=["user", "company", "work_date", "start"]),
             models.Index(fields=["user", "end"]),
+            models.Index(fields=["site", "start"]),
         )
+
+    def __str__(self) -> str:
+        return f"{self.status} entry from {self.start}"
 
     def add_flags(self, flag_values: FlagValues) -> None:
         self.flag_values = merge_flag_values(self.flag_values, flag_values)
@@ -165,6 +169,9 @@ class ClockEvent(FlaggedModel, JobAndTaskModel):
             ),
         )
 
+    def __str__(self) -> str:
+        return f"Clock-{self.type} at {self.at}"
+
 
 class ActivityKind(models.TextChoices):
     WORK = "work"
@@ -181,6 +188,9 @@ class ActivityEvent(CompanyModel, JobAndTaskModel):
 
     class Meta:
         ordering = ("at", "created_at")
+
+    def __str__(self) -> str:
+        return f"{self.kind} at {self.at}"
 
 
 class LocationSample(models.Model):
