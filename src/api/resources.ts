@@ -1,5 +1,9 @@
+import type { addTagTypes } from './generated'
+
+type Resource = (typeof addTagTypes)[number]
+
 /** For each resource, the others whose responses can change when it does. */
-const DEPENDENT_RESOURCES: Readonly<Record<string, readonly string[]>> = {
+const DEPENDENT_RESOURCES: Readonly<Record<string, readonly Resource[]>> = {
     acknowledgements: ['posts'],
     'activity-events': ['time-entries', 'dashboard'],
     'checklist-events': [
@@ -20,7 +24,12 @@ const DEPENDENT_RESOURCES: Readonly<Record<string, readonly string[]>> = {
     shifts: ['dashboard', 'task-items', 'reminders'],
     sites: ['forms', 'jobs', 'shifts'],
     'task-assignments': ['task-items', 'task-item-summaries', 'reminders'],
-    'time-entries': ['clock-events', 'dashboard', 'reminders'],
+    'time-entries': [
+        'refused-clock-events',
+        'alerts',
+        'dashboard',
+        'reminders',
+    ],
 }
 
 /** A resource is the first segment of a path. It is also the OpenAPI tag and the cache tag. */

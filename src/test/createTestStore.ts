@@ -2,9 +2,11 @@ import { QueryStatus } from '@reduxjs/toolkit/query'
 
 import { baseApi } from '../api/baseApi'
 import type { Company, Profile } from '../api/generated'
+import { hydrateStore } from '../services/session/hydrateStore'
 import { applySession } from '../services/session/openSession'
 import { waitForState } from '../store/listeners'
 import { signedOut } from '../store/session'
+import { saveSession } from '../store/sessionStorage'
 import { createStore, type AppStore } from '../store/store'
 import { buildCompany, buildUser } from './builders/accounts'
 import { addCleanup } from './cleanup'
@@ -33,6 +35,7 @@ export function createTestStore({
     const store = createStore(device)
     if (user) {
         const session = { account: { user, company }, token: TEST_TOKEN }
+        void saveSession(device, session.account, TEST_TOKEN)
         store.dispatch(
             applySession(session, { items: [], unreadableCount: 0 }, {}),
         )
@@ -53,4 +56,14 @@ export async function waitForQueries(store: AppStore): Promise<void> {
             ),
         ),
     )
+}
+
+/** Returns a new store that has loaded what `device` holds, as after an app restart. */
+export async function restartApp(options: {
+    device: FakeDevice
+    api: FakeApi
+}): Promise<AppStore> {
+    const { store } = createTestStore({ ...options, user: null })
+    await store.dispatch(hydrateStore())
+    return store
 }

@@ -1,4 +1,5 @@
 import { afterEach, jest } from '@jest/globals'
+import '@shopify/flash-list/jestSetup'
 import 'react-native-gesture-handler/jestSetup'
 
 import { runCleanups } from './cleanup'
@@ -21,4 +22,12 @@ jest.mock('expo-crypto', () => {
     return { randomUUID: crypto.randomUUID, getRandomBytes: crypto.randomBytes }
 })
 
-afterEach(runCleanups)
+jest.mock('@gorhom/bottom-sheet', () => ({
+    __esModule: true,
+    ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
+}))
+
+afterEach(async () => {
+    await runCleanups()
+    jest.useRealTimers()
+})

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
+import { goBack } from '../../components/navigation/goBack'
 import { Screen } from '../../components/Screen'
 import { ScrollContent } from '../../components/ScrollContent'
 import { useDevice } from '../../context/DeviceProvider'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
+import LocationDisclosure from '../tracking/LocationDisclosure'
 import { CameraBackground } from './CameraOverlay'
 import { useClockAccess, type BlockedReason } from './useClockAccess'
 
@@ -71,7 +73,14 @@ export function AccessGuard({ title, children }: AccessGuardProps) {
         case 'checking':
             return <CameraBackground />
         case 'needsDisclosure':
-            return <BlockedStep title={title} reason="locationDenied" />
+            return (
+                <Screen title={title}>
+                    <LocationDisclosure
+                        onAccept={requestAccess}
+                        onDecline={goBack}
+                    />
+                </Screen>
+            )
         default:
             return <BlockedStep title={title} reason={access} />
     }

@@ -36,19 +36,26 @@ export function useClockAccess() {
     const device = useDevice()
     const [access, setAccess] = useState<ClockAccess>('checking')
 
-    useEffect(() => {
-        void checkAccess(device, { canPrompt: true }).then(setAccess)
-        return device.lifecycle.addForegroundListener((isForeground) => {
-            if (isForeground) {
-                // Closing a system prompt is itself a return to the foreground, so this must not prompt.
-                void checkAccess(device, { canPrompt: false }).then(setAccess)
-            }
-        })
-    }, [device])
+    // On Android, closing a system prompt is itself a return to the foreground.
+    const isPrompting = access === 'checking' || access === 'needsDisclosure'
 
-    return {
-        access,
-        requestAccess: () =>
-            void checkAccess(device, { canPrompt: true }).then(setAccess),
-    }
+    useEffect(() => {
+        if (access === 'checking') {
+            void checkAccess(device, { canPrompt: true }).then(setAccess)
+        }
+    }, [device, access])
+
+    useEffect(
+        () =>
+            device.lifecycle.addForegroundListener((isForeground) => {
+                if (isForeground && !isPrompting) {
+                    void checkAccess(device, { canPrompt: false }).then(
+                        setAccess,
+                    )
+                }
+            }),
+        [device, isPrompting],
+    )
+
+    return { access, requestAccess: () => setAccess('checking') }
 }

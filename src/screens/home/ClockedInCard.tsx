@@ -9,10 +9,12 @@ import { ProgressBar } from '../../components/ProgressBar'
 import { StatusChip, type StatusAppearance } from '../../components/StatusChip'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useNow } from '../../hooks/useNow'
+import { useSitePresence } from '../../hooks/useSitePresence'
 import { isClockOutMissing } from '../../services/clockRules'
 import type { ClockState } from '../../store/clockState'
 import { useAppSelector } from '../../store/hooks'
 import { jobsQuery, jobTasksQuery } from '../../store/offline/clocking'
+import TrackingNotice from '../tracking/TrackingNotice'
 import { ActivityButtons } from './ActivityButtons'
 import { ClockButton, ClockCardFrame } from './ClockCardParts'
 import { RunningTimer } from './RunningTimer'
@@ -91,13 +93,14 @@ function MissingClockOutNotice({ clockState: { start } }: ClockStateProps) {
 export function ClockedInCard({ clockState }: ClockStateProps) {
     const { t } = useTranslation()
     const caption = useCaption(clockState)
+    const presence = useSitePresence()
     const job = useAppSelector(jobsQuery.selectData)?.find(
         ({ id }) => id === clockState.job_id,
     )
     const task = useAppSelector(jobTasksQuery.selectData)?.find(
         ({ id }) => id === clockState.task_id,
     )
-    const status = clockState.isOnBreak ? 'onBreak' : 'clockedIn'
+    const status = clockState.isOnBreak ? 'onBreak' : (presence ?? 'clockedIn')
 
     return (
         <>
@@ -129,6 +132,7 @@ export function ClockedInCard({ clockState }: ClockStateProps) {
                     label={t('home.out.button')}
                     onPress={openClockFlow}
                 />
+                <TrackingNotice />
             </ClockCardFrame>
         </>
     )

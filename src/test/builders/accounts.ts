@@ -1,4 +1,4 @@
-import type { Company, Profile } from '../../api/generated'
+import type { Company, Profile, Session } from '../../api/generated'
 
 export function buildCompany(overrides: Partial<Company> = {}): Company {
     return {
@@ -40,4 +40,17 @@ export function buildAdmin(overrides: Partial<Profile> = {}): Profile {
         email: 'ana@example.com',
         ...overrides,
     })
+}
+
+/** The response of `POST /auth/login`. */
+export function buildSession(overrides: Partial<Session> = {}): Session {
+    const { user = buildUser(), company = buildCompany() } = overrides
+    return {
+        token: 'new-token',
+        company_name: company.name,
+        role: user.role,
+        user,
+        company,
+        ...overrides,
+    }
 }
