@@ -9,18 +9,18 @@ from shiftpin.media.models import MediaFile
 # Larger than any phone or tablet screen; it bounds the time spent decoding inside a transaction.
 MAX_PIXEL_COUNT = 6_000_000
 
+ERROR_MESSAGES = {
+    "does_not_exist": _("This signature can't be found. Sign again."),
+    "blank_signature": _("The signature is empty. Sign again."),
+    "signature_too_large": _("The signature image is too large. The limit is 6 megapixels."),
+}
+
 
 class SignatureField(OwnMediaField):
     """The id of an image that the caller uploaded, with something drawn on it."""
 
-    default_error_messages = {
-        "blank_signature": _("The signature is empty. Sign again."),
-        "signature_too_large": _("The signature image is too large. The limit is 6 megapixels."),
-    }
-
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(images_only=True, **kwargs)
-        self.error_messages["does_not_exist"] = _("This signature can't be found. Sign again.")
+        super().__init__(images_only=True, error_messages=ERROR_MESSAGES, **kwargs)
 
     def to_internal_value(self, data: Any) -> MediaFile:
         signature = super().to_internal_value(data)

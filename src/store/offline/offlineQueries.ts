@@ -3,6 +3,7 @@ import { clockingOfflineQueries } from './clocking'
 import type { OfflineQuery } from './defineOfflineQuery'
 import { documentOfflineQueries } from './documents'
 import { feedOfflineQueries } from './feed'
+import { reportOfflineQueries } from './reports'
 
 /** In order of priority: the last queries are the first to be left out of a full cache. */
 export const OFFLINE_QUERIES: readonly OfflineQuery<unknown>[] = [
@@ -10,4 +11,5 @@ export const OFFLINE_QUERIES: readonly OfflineQuery<unknown>[] = [
     ...checklistOfflineQueries,
     ...feedOfflineQueries,
     ...documentOfflineQueries,
+    ...reportOfflineQueries,
 ]

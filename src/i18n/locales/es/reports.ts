@@ -1,3 +1,85 @@
 import type { Translations } from '../en'
 
-export const reports: Translations['reports'] = {}
+export const reports: Translations['reports'] = {
+    title: 'Informes diarios',
+    reportTitle: 'Informe diario',
+    create: 'Nuevo informe',
+    date: 'Fecha',
+    author: 'Elaborado por',
+    company: 'Empresa',
+    headcount: 'Personal',
+    notes: 'Notas',
+    signedAt: 'Firmado el {{time}}',
+    peopleCount_one: '{{count}} persona',
+    peopleCount_other: '{{count}} personas',
+    reportCount_one: '{{count}} informe',
+    reportCount_other: '{{count}} informes',
+    status: { unsent: 'Por enviar', sent: 'Enviado', combined: 'Combinado' },
+    empty: {
+        title: 'Aún no hay informes diarios',
+        description:
+            'Registra el trabajo del día con fotos, fírmalo y compártelo en PDF.',
+    },
+    form: {
+        notesHint: 'Trabajo realizado, entregas, retrasos y clima.',
+        invalidHeadcount: 'Escribe un número entero de 0 a 9999.',
+        missingSignature: 'Firma el informe antes de enviarlo.',
+        statement: 'Confirmo que este informe refleja fielmente la jornada.',
+        submit: 'Enviar y compartir',
+        saved: 'Informe diario guardado',
+        savedWithoutPdf:
+            'Tu informe está guardado, pero no se pudo compartir su PDF. Abre el informe para reintentarlo.',
+    },
+    signature: {
+        label: 'Firma',
+        pad: 'Recuadro de firma',
+        hint: 'Firma en el recuadro con el dedo.',
+        empty: 'El recuadro está vacío. Firma primero.',
+        add: 'Añadir firma',
+        redo: 'Firmar de nuevo',
+        clear: 'Borrar',
+        confirm: 'Confirmar',
+        of: 'Firma de {{name}}',
+    },
+    combine: {
+        title: 'Combinar informes',
+        description: 'Un solo PDF con los informes de tus subcontratistas',
+        ready: 'Listo: {{site}}, {{date}}',
+        action_zero: 'No hay nada nuevo que combinar',
+        action_one: 'Combinar {{count}} informe',
+        action_other: 'Combinar {{count}} informes',
+        building: 'Creando el PDF',
+        reportTitle: 'Informe diario combinado',
+        supplementTitle: 'Informe diario combinado, anexo {{number}}',
+        share: 'Compartir {{title}}',
+        combined: 'Listo para compartir',
+        reported: 'Con informe',
+        missing: 'Sin informe',
+        lastReport: 'último informe: {{date}}',
+        noRecentReport: 'sin informes recientes aquí',
+        buildFailed:
+            'Los informes están combinados, pero no se pudo crear el PDF. Toca el botón de compartir para reintentarlo.',
+        uploadFailed:
+            'No se pudo subir el PDF. Se volverá a crear la próxima vez que lo compartas.',
+        empty: {
+            title: 'No hay subcontratistas',
+            description:
+                'En Empleados, marca a cada encargado como subcontratista. Sus informes aparecerán aquí.',
+        },
+        noSites: {
+            title: 'Aún no hay sitios',
+            description: 'Añade primero un sitio en Sitios y trabajos.',
+        },
+    },
+    pdf: {
+        share: 'Compartir PDF',
+        photoCaption: 'Foto {{number}}',
+        summary: 'Resumen',
+        signed: 'Firmado',
+        totalHeadcount: 'Personal total',
+        combinedBy: 'Combinado por',
+        combinedAt: 'Combinado el',
+        reportCount_one: '{{count}} informe de subcontratista',
+        reportCount_other: '{{count}} informes de subcontratistas',
+    },
+}

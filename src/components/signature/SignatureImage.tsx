@@ -1,0 +1,36 @@
+import { styled } from 'styled-components/native'
+
+import { MediaImage, type MediaReference } from '../MediaImage'
+
+interface SignatureImageProps {
+    readonly signature: MediaReference
+    readonly label: string
+    readonly width?: number
+    readonly height?: number
+}
+
+export function SignatureImage({
+    signature,
+    label,
+    width,
+    height = 120,
+}: SignatureImageProps) {
+    return (
+        <SignatureFrame style={{ width, height }}>
+            <MediaImage
+                media={signature}
+                label={label}
+                contentFit="contain"
+                style={{ flex: 1 }}
+            />
+        </SignatureFrame>
+    )
+}
+
+/** White in both themes, because a signature is dark ink on white. */
+export const SignatureFrame = styled.View`
+    overflow: hidden;
+    border: 1px solid ${({ theme }) => theme.colors.outlineVariant};
+    border-radius: ${({ theme }) => theme.radius.chip}px;
+    background-color: white;
+`

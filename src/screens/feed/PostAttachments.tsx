@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next'
+
+import type { MediaFile, Post } from '../../api/generated'
+import { ListCard } from '../../components/Card'
+import { DocumentRow } from '../../components/DocumentRow'
+import { SectionHeader } from '../../components/SectionHeader'
+import type { RemoteFile } from '../../services/documentCache'
+
+export function toRemoteFile({ id, ...file }: MediaFile): RemoteFile {
+    return { ...file, file_id: id }
+}
+
+export function PostAttachments({ post }: Readonly<{ post: Post }>) {
+    const { t } = useTranslation()
+
+    if (post.attachments.length === 0) {
+        return null
+    }
+    return (
+        <>
+            <SectionHeader title={t('feed.attachments')} />
+            <ListCard>
+                {post.attachments.map((file) => (
+                    <DocumentRow key={file.id} file={toRemoteFile(file)} />
+                ))}
+            </ListCard>
+        </>
+    )
+}
