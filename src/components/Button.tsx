@@ -21,7 +21,7 @@ export function Button({
     style,
     contentStyle,
     ...props
-}: AppButtonProps) {
+}: Readonly<AppButtonProps>) {
     const { colors } = useTheme()
 
     return (

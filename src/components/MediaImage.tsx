@@ -21,7 +21,7 @@ export function MediaImage({
     label,
     style,
     contentFit = 'cover',
-}: MediaImageProps) {
+}: Readonly<MediaImageProps>) {
     const { files, network } = useDevice()
     const { colors } = useTheme()
     const token = useAppSelector(selectToken)

@@ -7,6 +7,7 @@ import { IconButton } from './IconButton'
 import { Row } from './layout'
 import { MediaImage, type MediaReference } from './MediaImage'
 import { SecondaryText } from './typography'
+import { ZoomView } from './ZoomView'
 
 interface PhotoViewerProps {
     readonly title: string
@@ -33,12 +34,14 @@ export function PhotoViewer({
     return (
         <FullScreenModal title={title} onClose={onClose}>
             {photo && (
-                <MediaImage
-                    media={photo}
-                    label={positionLabel}
-                    contentFit="contain"
-                    style={{ flex: 1 }}
-                />
+                <ZoomView key={photo.id}>
+                    <MediaImage
+                        media={photo}
+                        label={positionLabel}
+                        contentFit="contain"
+                        style={{ flex: 1 }}
+                    />
+                </ZoomView>
             )}
             {photos.length > 1 && (
                 <Controls>

@@ -1,6 +1,6 @@
 /** Replaces the characters that a path or a file URI would misread. */
 export function toSafeFileName(fileName: string): string {
-    return fileName.replace(/^\.|[\\/:*?"<>|#%[\]{}^`]/g, '_')
+    return fileName.replace(/[\\/:*?"<>|#%[\]{}^`]/g, '_').replace(/^\./, '_')
 }
 
 export function removeExtension(fileName: string): string {

@@ -9,10 +9,13 @@ import { useValidatedForm } from './useValidatedForm'
 export function useDraftForm<Values extends FieldValues>(
     formName: string,
     schema: z.ZodType<Values, Values>,
-    emptyValues: DefaultValues<NoInfer<Values>>,
+    emptyValues: NoInfer<Values>,
 ) {
     const { initialDraft, saveDraft, clearDraft } = useDraft<Values>(formName)
-    const form = useValidatedForm(schema, { ...emptyValues, ...initialDraft })
+    const form = useValidatedForm(schema, {
+        ...emptyValues,
+        ...initialDraft,
+    } as DefaultValues<Values>)
     const [isRestored, setIsRestored] = useState(initialDraft !== undefined)
 
     useEffect(
