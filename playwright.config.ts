@@ -39,6 +39,18 @@ export default defineConfig({
     expect: { timeout: 0.5 * MINUTE_MS },
     use: {
         baseURL: PREVIEW_URL,
+        storageState: {
+            cookies: [],
+            origins: [
+                {
+                    origin: PREVIEW_URL,
+                    localStorage: [
+                        { name: 'preview.apiBaseUrl', value: API_BASE_URL },
+                        { name: 'preview.isPanelHidden', value: 'true' },
+                    ],
+                },
+            ],
+        },
         viewport: { width: 390, height: 844 },
         locale: 'en-US',
         // No test company uses this zone, so a time shown in the phone's zone fails a test.

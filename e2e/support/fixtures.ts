@@ -6,7 +6,6 @@ import {
     type Page,
 } from '@playwright/test'
 
-import { API_BASE_URL } from './addresses'
 import { collectErrors } from './consoleErrors'
 import { TestCompany, type Credentials } from './TestCompany'
 
@@ -49,10 +48,6 @@ export const test = baseTest.extend<Fixtures>({
             const context = await browser.newContext(contextOptions)
             contexts.push(context)
             collectErrors(context, errors)
-            await context.addInitScript((apiBaseUrl) => {
-                localStorage.setItem('preview.apiBaseUrl', apiBaseUrl)
-                localStorage.setItem('preview.isPanelHidden', 'true')
-            }, API_BASE_URL)
 
             const page = await context.newPage()
             await page.goto('/')
