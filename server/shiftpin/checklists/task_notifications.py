@@ -25,6 +25,13 @@ def publish_task_changes(*, company_id: UUID, user_ids: Iterable[UUID] | None = 
     )
 
 
+def get_task_link(*, recipient: User, task_item: TaskItem | None = None) -> str:
+    if task_item:
+        return f"/task-items/{task_item.id}"
+    # An admin's Tasks tab is the board, so their own list has a separate route.
+    return "/my-tasks" if recipient.is_admin else "/tasks"
+
+
 def build_assignment_draft(
     *, assignment: TaskAssignment, recipient: User, first_task_item: TaskItem | None = None
 ) -> NotificationDraft:
@@ -35,7 +42,7 @@ def build_assignment_draft(
         title=_("New task: %(title)s"),
         body=_("Repeats from %(day)s.") if assignment.is_repeating else _("Due %(day)s."),
         params={"title": assignment.title, "day": format_day(due_on)},
-        deep_link=f"/task-items/{first_task_item.id}" if first_task_item else "/tasks",
+        deep_link=get_task_link(recipient=recipient, task_item=first_task_item),
         unique_key=f"task_assigned:{assignment.id}",
     )
 
@@ -58,7 +65,7 @@ def build_reminder_draft(
         title=first_item.title,
         body=describe_due_date(due_on=first_item.due_on, reminder_date=reminder_date),
         params={"day": format_day(first_item.due_on), "task_count": len(task_items)},
-        deep_link=f"/task-items/{first_item.id}",
+        deep_link=get_task_link(recipient=first_item.assignee, task_item=first_item),
         fallback=Fallback.SMS_AND_EMAIL if allows_sms else Fallback.EMAIL,
     )
     if len(task_items) == 1:
@@ -68,7 +75,7 @@ def build_reminder_draft(
         draft,
         title=_("%(task_count)d tasks to do"),
         body=f"{titles}…" if len(task_items) > MAX_LISTED_TITLE_COUNT else titles,
-        deep_link="/tasks",
+        deep_link=get_task_link(recipient=first_item.assignee),
     )
 
 

@@ -8,8 +8,10 @@ from shiftpin.checklists.tests.helpers import (
     WEDNESDAY,
     build_checklist,
     create_assignment,
+    finish_task,
     get_due_dates,
     get_task_item,
+    list_task_items,
     post_assignment,
 )
 from shiftpin.companies.tests.clients import get_error
@@ -129,3 +131,12 @@ def test_template_stores_its_checklist(admin_client):
     (template,) = admin_client.get("/task-templates").json()["results"]
 
     assert template["checklist"] == [{"text": "Tyres", "requires_photo": False}]
+
+
+def test_active_since_includes_old_one_offs_until_they_are_finished(admin_client, employee):
+    create_assignment(admin_client, employee, title="Open", due_on="2026-10-01")
+    create_assignment(admin_client, employee, title="Finished on Monday", due_on="2026-10-02")
+    finish_task(employee, "2026-10-02")
+
+    assert len(list_task_items(employee, active_since=MONDAY)) == 2
+    assert [item["title"] for item in list_task_items(employee, active_since=TUESDAY)] == ["Open"]

@@ -81,7 +81,7 @@ def test_employee_cannot_read_the_board(employee_client):
 def test_summaries_list_unfinished_people_first(admin_client, employee, assignment):
     finish_task(employee)
 
-    response = admin_client.get("/task-items/summaries", {"start_date": MONDAY, "end_date": MONDAY})
+    response = admin_client.get("/task-item-summaries", {"start_date": MONDAY, "end_date": MONDAY})
 
     names = [row["assignee_name"] for row in response.json()["results"]]
     assert names == ["Priya Shah", "Dan Okafor"]

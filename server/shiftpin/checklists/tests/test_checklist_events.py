@@ -133,7 +133,7 @@ def test_other_employee_cannot_read_the_task_item(other_employee_client, employe
     assert response.status_code == 404
 
 
-@pytest.mark.parametrize("path", ["/task-items", "/task-items/summaries", "/checklist-events"])
+@pytest.mark.parametrize("path", ["/task-items", "/task-item-summaries", "/checklist-events"])
 def test_lists_omit_other_employees_rows(other_employee_client, employee, checklist, path):
     post_event(employee, checklist[0])
 

@@ -15,7 +15,7 @@ def count_queries(function):
 
 
 @pytest.mark.parametrize(
-    "path", ["/task-items/board", "/task-items", "/task-items/summaries", "/task-assignments"]
+    "path", ["/task-items/board", "/task-items", "/task-item-summaries", "/task-assignments"]
 )
 def test_read_query_count_is_independent_of_assignees(admin_client, company, site, path):
     query_counts = set()

@@ -32,20 +32,29 @@ from shiftpin.core.idempotency import IdempotentCreateMixin
 from shiftpin.core.time import get_local_today
 
 
-class TaskItemViewSet(
-    mixins.ListModelMixin, mixins.RetrieveModelMixin, CompanyScopedViewSet[TaskItem]
-):
+class TaskItemListViewSet(mixins.ListModelMixin, CompanyScopedViewSet[TaskItem]):
     queryset = TaskItem.objects.select_related("assignee", "site")
-    serializer_class = TaskItemSerializer
     filterset_class = TaskItemFilterSet
     owner_field = "assignee"
-    ordering: tuple[str, ...] = ("due_on", "title")
+
+
+class TaskItemSummaryViewSet(TaskItemListViewSet):
+    """Task items without their checklists; within a day, unfinished ones come first."""
+
+    serializer_class = TaskItemSummarySerializer
+    ordering = ("-due_on", "-status", "assignee__name")
+
+    def get_queryset(self) -> QuerySet[TaskItem]:
+        # The ticks, notes and photos of a cancelled task item stay reachable.
+        return super().get_queryset().filter(Q(is_cancelled=False) | Q(has_events=True))
+
+
+class TaskItemViewSet(mixins.RetrieveModelMixin, TaskItemListViewSet):
+    serializer_class = TaskItemSerializer
+    ordering = ("due_on", "title")
 
     def get_queryset(self) -> QuerySet[TaskItem]:
         queryset = super().get_queryset()
-        if self.action == "list_task_item_summaries":
-            # The ticks, notes and photos of a cancelled task item stay reachable.
-            return queryset.filter(Q(is_cancelled=False) | Q(has_events=True))
         if self.action == "list":
             queryset = queryset.filter(is_cancelled=False)
         return queryset.prefetch_related(
@@ -58,17 +67,6 @@ class TaskItemViewSet(
 
     def get_today(self) -> date:
         return get_local_today(get_request_user(self.request).company.zone_info)
-
-    @extend_schema(responses=TaskItemSummarySerializer(many=True))
-    @action(
-        detail=False,
-        url_path="summaries",
-        serializer_class=TaskItemSummarySerializer,
-        ordering=("-due_on", "-status", "assignee__name"),
-    )
-    def list_task_item_summaries(self, request: Request) -> Response:
-        """List task items without their checklists; within a day, unfinished ones come first."""
-        return self.list(request)
 
     @extend_schema(parameters=[TaskBoardQuerySerializer], responses=TaskBoardSerializer)
     @action(detail=False, url_path="board", permission_classes=[IsAdmin])
