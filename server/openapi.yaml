@@ -2168,6 +2168,37 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /reminders:
+    get:
+      operationId: listReminders
+      description: |-
+        List the caller's reminders of the next 7 days, earliest first.
+
+        Every shift has a `clock_out` reminder, so that a phone can schedule it after an offline
+        clock-in. The phone must schedule it only while the user is clocked in.
+      parameters:
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - task
+          - shift
+          - clock_out
+          type: string
+          minLength: 1
+      tags:
+      - reminders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReminderList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /shifts:
     get:
       operationId: listShifts
@@ -2816,10 +2847,94 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /task-item-summaries:
+    get:
+      operationId: listTaskItemSummaries
+      description: Task items without their checklists; within a day, unfinished ones
+        come first.
+      parameters:
+      - in: query
+        name: active_since
+        schema:
+          type: string
+          format: date
+        description: Due on or after this date, or a one-off task that was still open
+          on it.
+      - in: query
+        name: assignee_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: assignment_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: state
+        schema:
+          type: string
+          enum:
+          - done
+          - missed
+          - overdue
+          - todo
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - done
+          - todo
+      tags:
+      - task-item-summaries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTaskItemSummaryList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /task-items:
     get:
       operationId: listTaskItems
       parameters:
+      - in: query
+        name: active_since
+        schema:
+          type: string
+          format: date
+        description: Due on or after this date, or a one-off task that was still open
+          on it.
       - in: query
         name: assignee_id
         schema:
@@ -2989,76 +3104,6 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TaskCompletion'
-          description: ''
-        4XX:
-          $ref: '#/components/responses/Error'
-  /task-items/summaries:
-    get:
-      operationId: listTaskItemSummaries
-      description: List task items without their checklists; within a day, unfinished
-        ones come first.
-      parameters:
-      - in: query
-        name: assignee_id
-        schema:
-          type: string
-          format: uuid
-      - in: query
-        name: assignment_id
-        schema:
-          type: string
-          format: uuid
-      - name: cursor
-        in: query
-        schema:
-          type: string
-      - in: query
-        name: end_date
-        schema:
-          type: string
-          format: date
-      - name: page_size
-        in: query
-        schema:
-          type: integer
-          minimum: 1
-          maximum: 500
-      - in: query
-        name: site_id
-        schema:
-          type: string
-          format: uuid
-      - in: query
-        name: start_date
-        schema:
-          type: string
-          format: date
-      - in: query
-        name: state
-        schema:
-          type: string
-          enum:
-          - done
-          - missed
-          - overdue
-          - todo
-      - in: query
-        name: status
-        schema:
-          type: string
-          enum:
-          - done
-          - todo
-      tags:
-      - task-items
-      security:
-      - tokenAuth: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/PaginatedTaskItemSummaryList'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -6864,6 +6909,64 @@ components:
           type: integer
       required:
       - reminded_count
+    Reminder:
+      type: object
+      properties:
+        reminder_key:
+          type: string
+        kind:
+          enum:
+          - task
+          - shift
+          - clock_out
+          type: string
+        at:
+          type: string
+          format: date-time
+        title:
+          type: string
+        body:
+          type: string
+        deep_link:
+          type: string
+        task_item_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        shift_id:
+          type: string
+          format: uuid
+          nullable: true
+        shift_end:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - at
+      - body
+      - deep_link
+      - kind
+      - reminder_key
+      - shift_end
+      - shift_id
+      - task_item_ids
+      - title
+    ReminderList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reminder'
+        next:
+          type: string
+          format: uri
+          nullable: true
+          description: 'Always null: the list is one page.'
+      required:
+      - next
+      - results
     ReminderResult:
       type: object
       properties:

@@ -24,11 +24,13 @@ export const addTagTypes = [
   "media",
   "posts",
   "refused-clock-events",
+  "reminders",
   "shifts",
   "site-documents",
   "sites",
   "system-status",
   "task-assignments",
+  "task-item-summaries",
   "task-items",
   "task-templates",
   "time-entries",
@@ -829,6 +831,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["refused-clock-events"],
       }),
+      listReminders: build.query<ListRemindersApiResponse, ListRemindersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reminders`,
+            params: {
+              kind: queryArg.kind,
+            },
+          }),
+          providesTags: ["reminders"],
+        },
+      ),
       listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
         query: (queryArg) => ({
           url: `/shifts`,
@@ -1054,11 +1067,33 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["task-assignments"],
       }),
+      listTaskItemSummaries: build.query<
+        ListTaskItemSummariesApiResponse,
+        ListTaskItemSummariesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/task-item-summaries`,
+          params: {
+            active_since: queryArg.activeSince,
+            assignee_id: queryArg.assigneeId,
+            assignment_id: queryArg.assignmentId,
+            cursor: queryArg.cursor,
+            end_date: queryArg.endDate,
+            page_size: queryArg.pageSize,
+            site_id: queryArg.siteId,
+            start_date: queryArg.startDate,
+            state: queryArg.state,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["task-item-summaries"],
+      }),
       listTaskItems: build.query<ListTaskItemsApiResponse, ListTaskItemsApiArg>(
         {
           query: (queryArg) => ({
             url: `/task-items`,
             params: {
+              active_since: queryArg.activeSince,
               assignee_id: queryArg.assigneeId,
               assignment_id: queryArg.assignmentId,
               cursor: queryArg.cursor,
@@ -1107,26 +1142,6 @@ const injectedRtkApi = api
           params: {
             assignment_id: queryArg.assignmentId,
             end_date: queryArg.endDate,
-          },
-        }),
-        providesTags: ["task-items"],
-      }),
-      listTaskItemSummaries: build.query<
-        ListTaskItemSummariesApiResponse,
-        ListTaskItemSummariesApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/task-items/summaries`,
-          params: {
-            assignee_id: queryArg.assigneeId,
-            assignment_id: queryArg.assignmentId,
-            cursor: queryArg.cursor,
-            end_date: queryArg.endDate,
-            page_size: queryArg.pageSize,
-            site_id: queryArg.siteId,
-            start_date: queryArg.startDate,
-            state: queryArg.state,
-            status: queryArg.status,
           },
         }),
         providesTags: ["task-items"],
@@ -1739,6 +1754,10 @@ export type DismissRefusedClockEventApiResponse = unknown;
 export type DismissRefusedClockEventApiArg = {
   id: string;
 };
+export type ListRemindersApiResponse = /** status 200  */ ReminderList;
+export type ListRemindersApiArg = {
+  kind?: "task" | "shift" | "clock_out";
+};
 export type ListShiftsApiResponse = /** status 200  */ PaginatedShiftList;
 export type ListShiftsApiArg = {
   /** True omits cancelled shifts. */
@@ -1855,8 +1874,25 @@ export type StopTaskAssignmentApiResponse = /** status 200  */ TaskAssignment;
 export type StopTaskAssignmentApiArg = {
   id: string;
 };
+export type ListTaskItemSummariesApiResponse =
+  /** status 200  */ PaginatedTaskItemSummaryList;
+export type ListTaskItemSummariesApiArg = {
+  /** Due on or after this date, or a one-off task that was still open on it. */
+  activeSince?: string;
+  assigneeId?: string;
+  assignmentId?: string;
+  cursor?: string;
+  endDate?: string;
+  pageSize?: number;
+  siteId?: string;
+  startDate?: string;
+  state?: "done" | "missed" | "overdue" | "todo";
+  status?: "done" | "todo";
+};
 export type ListTaskItemsApiResponse = /** status 200  */ PaginatedTaskItemList;
 export type ListTaskItemsApiArg = {
+  /** Due on or after this date, or a one-off task that was still open on it. */
+  activeSince?: string;
   assigneeId?: string;
   assignmentId?: string;
   cursor?: string;
@@ -1885,19 +1921,6 @@ export type GetTaskCompletionApiResponse = /** status 200  */ TaskCompletion;
 export type GetTaskCompletionApiArg = {
   assignmentId: string;
   endDate?: string;
-};
-export type ListTaskItemSummariesApiResponse =
-  /** status 200  */ PaginatedTaskItemSummaryList;
-export type ListTaskItemSummariesApiArg = {
-  assigneeId?: string;
-  assignmentId?: string;
-  cursor?: string;
-  endDate?: string;
-  pageSize?: number;
-  siteId?: string;
-  startDate?: string;
-  state?: "done" | "missed" | "overdue" | "todo";
-  status?: "done" | "todo";
 };
 export type ListTaskTemplatesApiResponse =
   /** status 200  */ PaginatedTaskTemplateList;
@@ -2757,6 +2780,22 @@ export type PaginatedRefusedClockEventList = {
   results: RefusedClockEvent[];
   next: string | null;
 };
+export type Reminder = {
+  reminder_key: string;
+  kind: "task" | "shift" | "clock_out";
+  at: string;
+  title: string;
+  body: string;
+  deep_link: string;
+  task_item_ids: string[];
+  shift_id: string | null;
+  shift_end: string | null;
+};
+export type ReminderList = {
+  results: Reminder[];
+  /** Always null: the list is one page. */
+  next: string | null;
+};
 export type Shift = {
   id: string;
   user_id: string;
@@ -2973,6 +3012,26 @@ export type ReminderResult = {
 export type AssignmentReminderRequest = {
   due_on: string;
 };
+export type TaskItemSummary = {
+  id: string;
+  assignment_id: string;
+  assignee_id: string;
+  assignee_name: string;
+  title: string;
+  due_on: string;
+  site_id: string | null;
+  site_name: string | null;
+  is_repeating: boolean;
+  is_cancelled: boolean;
+  status: "todo" | "done";
+  item_count: number;
+  done_count: number;
+  completed_at: string | null;
+};
+export type PaginatedTaskItemSummaryList = {
+  results: TaskItemSummary[];
+  next: string | null;
+};
 export type ChecklistItem = {
   id: string;
   text: string;
@@ -3012,22 +3071,6 @@ export type TaskCounts = {
   overdue: number;
   missed: number;
 };
-export type TaskItemSummary = {
-  id: string;
-  assignment_id: string;
-  assignee_id: string;
-  assignee_name: string;
-  title: string;
-  due_on: string;
-  site_id: string | null;
-  site_name: string | null;
-  is_repeating: boolean;
-  is_cancelled: boolean;
-  status: "todo" | "done";
-  item_count: number;
-  done_count: number;
-  completed_at: string | null;
-};
 export type TaskBoardAssignment = {
   assignee_count: number;
   finished_count: number;
@@ -3050,10 +3093,6 @@ export type TaskCompletionDay = {
 };
 export type TaskCompletion = {
   days: TaskCompletionDay[];
-};
-export type PaginatedTaskItemSummaryList = {
-  results: TaskItemSummary[];
-  next: string | null;
 };
 export type TaskTemplate = {
   id: string;
@@ -3450,6 +3489,7 @@ export const {
   useGetSignOffsQuery,
   useListRefusedClockEventsQuery,
   useDismissRefusedClockEventMutation,
+  useListRemindersQuery,
   useListShiftsQuery,
   useCreateShiftMutation,
   useGetShiftQuery,
@@ -3474,12 +3514,12 @@ export const {
   useUpdateTaskAssignmentMutation,
   useRemindTaskAssigneesMutation,
   useStopTaskAssignmentMutation,
+  useListTaskItemSummariesQuery,
   useListTaskItemsQuery,
   useGetTaskItemQuery,
   useRemindTaskAssigneeMutation,
   useGetTaskBoardQuery,
   useGetTaskCompletionQuery,
-  useListTaskItemSummariesQuery,
   useListTaskTemplatesQuery,
   useCreateTaskTemplateMutation,
   useGetTaskTemplateQuery,

@@ -16,11 +16,14 @@ export interface Period {
     readonly setDate: (date: string | null) => void
 }
 
-export function usePeriod(initialUnit: PeriodUnit): Period {
+export function usePeriod(
+    initialUnit: PeriodUnit,
+    initialDate?: string,
+): Period {
     const { first_weekday } = useCompany()
     const today = useToday()
     const [unit, setUnit] = useState(initialUnit)
-    const [selectedDate, setSelectedDate] = useState<string | null>(null)
+    const [selectedDate, setSelectedDate] = useState(initialDate ?? null)
     const date = selectedDate ?? today
     const range =
         unit === 'week'

@@ -10,11 +10,25 @@ from shiftpin.companies.models import Company, User
 from shiftpin.core.transactions import write_transaction
 from shiftpin.notifications.outbox import create_notifications
 
+# Bounds the time for which one transaction holds the write lock, since clock-ins wait for it.
+MAX_INSERTED_CHECKLIST_ITEMS = 20_000
 
-def create_task_items(task_items: Sequence[TaskItem]) -> list[ChecklistItem]:
-    """Store `task_items` with their checklists, and return the checklist items."""
+
+def select_earliest_items(new_items: Sequence[TaskItem]) -> list[TaskItem]:
+    """Return what one transaction may create, by due date. The worker's next runs add the rest."""
+    selected_items = []
+    checklist_item_count = 0
+    for item in sorted(new_items, key=lambda item: item.due_on):
+        checklist_item_count += item.item_count
+        if checklist_item_count > MAX_INSERTED_CHECKLIST_ITEMS:
+            break
+        selected_items.append(item)
+    return selected_items
+
+
+def create_task_items(task_items: Sequence[TaskItem]) -> None:
     TaskItem.objects.bulk_create(task_items)
-    return ChecklistItem.objects.bulk_create(
+    ChecklistItem.objects.bulk_create(
         ChecklistItem(task_item=task_item, position=position, **definition)
         for task_item in task_items
         for position, definition in enumerate(task_item.assignment.get_checklist_definitions())
@@ -49,7 +63,8 @@ def sync_task_items(*, company: Company, assignments: TaskAssignmentQuerySet) ->
     changes = plan_task_item_changes(company=company, assignments=assignments)
     if not changes.assignee_ids:
         return
-    notify_new_assignees(changes.new_items)
-    create_task_items(changes.new_items)
+    new_items = select_earliest_items(changes.new_items)
+    notify_new_assignees(new_items)
+    create_task_items(new_items)
     TaskItem.objects.bulk_update(changes.toggled_items, ["is_cancelled"], batch_size=300)
     publish_task_changes(company_id=company.id, user_ids=changes.assignee_ids)

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from shiftpin.reminders.views import ReminderListView
+
+urlpatterns = [path("reminders", ReminderListView.as_view())]

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router'
 
 import { useIsAdmin } from '../../hooks/useIsAdmin'
 import { useQuickActionNavigation } from '../../hooks/useQuickActionNavigation'
+import { useNotificationTaps } from '../../hooks/useNotificationTaps'
 import { useAppSelector } from '../../store/hooks'
 import { selectIsSignedIn } from '../../store/session'
 
@@ -10,6 +11,7 @@ export const unstable_settings = { anchor: '(drawer)' }
 
 function SignedInStack() {
     const isAdmin = useIsAdmin()
+    useNotificationTaps()
     useQuickActionNavigation()
 
     return (

@@ -1,3 +1,4 @@
+import { startReminderSync } from '../reminders/reminderSync'
 import type { SessionService } from './sessionService'
 
-export const reminderServices: readonly SessionService[] = []
+export const reminderServices: readonly SessionService[] = [startReminderSync]

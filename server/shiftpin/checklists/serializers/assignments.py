@@ -13,6 +13,7 @@ from shiftpin.checklists.models import (
     TaskContent,
     TaskTemplate,
 )
+from shiftpin.checklists.task_items import MAX_INSERTED_CHECKLIST_ITEMS
 from shiftpin.companies.fields import CompanyRelatedField
 from shiftpin.companies.models import User
 from shiftpin.core.errors import ConflictError
@@ -23,8 +24,8 @@ from shiftpin.sites.models import Site
 ContentT = TypeVar("ContentT", bound=TaskContent)
 
 MAX_CHECKLIST_LENGTH = 200
-# Bounds the rows that one request inserts while it holds the write lock.
-MAX_CHECKLIST_ITEMS_PER_DAY = 20_000
+# One day's task items must fit in one transaction.
+MAX_CHECKLIST_ITEMS_PER_DAY = MAX_INSERTED_CHECKLIST_ITEMS
 
 CONTENT_FIELDS = ("id", "title", "description", "checklist", "reminder_time", "repeat_weekdays")
 

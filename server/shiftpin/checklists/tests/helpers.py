@@ -1,5 +1,8 @@
 import uuid
 
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+
 from shiftpin.companies.tests.clients import build_client
 
 MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY = (f"2026-12-{day:02d}" for day in range(7, 12))
@@ -62,3 +65,9 @@ def post_event(user, checklist_item, **overrides):
 def finish_task(user, due_on=MONDAY):
     for checklist_item in get_task_item(user, due_on)["checklist"]:
         assert post_event(user, checklist_item).status_code == 201
+
+
+def count_queries(function):
+    with CaptureQueriesContext(connection) as queries:
+        function()
+    return len(queries)

@@ -140,3 +140,13 @@ def test_active_since_includes_old_one_offs_until_they_are_finished(admin_client
 
     assert len(list_task_items(employee, active_since=MONDAY)) == 2
     assert [item["title"] for item in list_task_items(employee, active_since=TUESDAY)] == ["Open"]
+
+
+def test_worker_creates_what_exceeds_one_transaction(admin_client, employee, monkeypatch):
+    monkeypatch.setattr("shiftpin.checklists.task_items.MAX_INSERTED_CHECKLIST_ITEMS", 2)
+    create_assignment(admin_client, employee, repeat_weekdays=EVERY_DAY, end_date=WEDNESDAY)
+    assert get_due_dates(employee) == [MONDAY, TUESDAY]
+
+    sync_all_task_items()
+
+    assert get_due_dates(employee) == [MONDAY, TUESDAY, WEDNESDAY]

@@ -1,17 +1,9 @@
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from shiftpin.checklists.tasks import sync_all_task_items
-from shiftpin.checklists.tests.helpers import EVERY_DAY, create_assignment
+from shiftpin.checklists.tests.helpers import EVERY_DAY, count_queries, create_assignment
 from shiftpin.companies.tests.factories import UserFactory
 from shiftpin.scheduling.tests.factories import ShiftFactory
-
-
-def count_queries(function):
-    with CaptureQueriesContext(connection) as queries:
-        function()
-    return len(queries)
 
 
 @pytest.mark.parametrize(

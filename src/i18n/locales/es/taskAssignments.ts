@@ -1,3 +1,112 @@
 import type { Translations } from '../en'
 
-export const taskAssignments: Translations['taskAssignments'] = {}
+export const taskAssignments: Translations['taskAssignments'] = {
+    assign: 'Asignar tarea',
+    stopped: 'Detenida',
+    ended: 'Finalizada',
+    from: 'Desde {{day}}',
+    fromUntil: 'Desde {{day}} hasta {{endDay}}',
+    rosteredAt: 'Quien tenga turno en {{site}}',
+    remindPerson: 'Enviar recordatorio a {{name}}',
+    personCount_one: '{{count}} persona',
+    personCount_other: '{{count}} personas',
+    itemCount_one: '{{count}} punto',
+    itemCount_other: '{{count}} puntos',
+    peopleDone_one: 'Hecha por {{finished_count}} de {{count}} persona',
+    peopleDone_other: 'Hecha por {{finished_count}} de {{count}} personas',
+    board: {
+        filter: 'Filtrar',
+        clearFilters: 'Quitar filtros',
+        byPerson: 'Por persona',
+        emptyTitle: 'No hay tareas este día',
+        emptyDescription:
+            'Asigna una tarea o una lista, una vez o de forma repetida, y mira aquí quién la ha hecho.',
+    },
+    summaries: {
+        title: 'Tareas por persona',
+        overdueTitle: 'Tareas atrasadas',
+        emptyTitle: 'Aquí no queda nada',
+        emptyDescription:
+            'Vuelve al tablero para elegir otro día u otro filtro.',
+    },
+    list: {
+        title: 'Tareas y plantillas',
+        assigned: 'Asignadas',
+        emptyTitle: 'Aún no hay tareas asignadas',
+    },
+    detail: {
+        chartTitle: 'Últimos 14 días',
+        percentDone: '{{percent}} % hecho',
+        notDue: 'sin tarea',
+        emptyTitle: 'Nadie tiene esta tarea este día',
+        emptyDescription: 'La tarea se recibe 7 días antes de su fecha.',
+        remindAll: 'Recordar a quienes faltan',
+        reminded_one: 'Recordatorio enviado a {{count}} persona',
+        reminded_other: 'Recordatorio enviado a {{count}} personas',
+        moreActions: 'Más acciones',
+        assignAgain: 'Asignar de nuevo',
+        stop: 'Detener tarea',
+        stopTitle: '¿Detener esta tarea?',
+        stopMessage:
+            'Desaparece de las listas de todos y deja de enviar recordatorios. Lo ya marcado se conserva.',
+        stopSuccess: 'Tarea detenida',
+    },
+    templates: {
+        title: 'Plantillas',
+        startFrom: 'Empezar con una plantilla',
+        save: 'Guardar como plantilla',
+        saved: 'Plantilla guardada',
+        delete: 'Eliminar {{title}}',
+        deleteTitle: '¿Eliminar esta plantilla?',
+        deleteMessage: 'Las tareas ya asignadas con «{{title}}» no cambian.',
+        deleted: 'Plantilla eliminada',
+        emptyTitle: 'Aún no hay plantillas',
+        emptyDescription:
+            'Al asignar una tarea, elige «Guardar como plantilla» para volver a usarla.',
+    },
+    form: {
+        editTitle: 'Editar tarea',
+        editNotice:
+            'Los cambios se aplican a las tareas de mañana en adelante. Las de hoy y las anteriores no cambian.',
+        submit: 'Asignar',
+        assigned: 'Tarea asignada',
+        saved: 'Tarea guardada',
+        title: 'Título',
+        description: 'Descripción (opcional)',
+        audience: 'Quién la hace',
+        namedPeople: 'Personas',
+        roster: 'Quien tenga turno',
+        rosterHelp:
+            'La recibe quien tenga un turno publicado en este sitio ese día.',
+        people: 'Personas',
+        noSite: 'Sin sitio',
+        frequency: 'Cuándo',
+        once: 'Una vez',
+        repeating: 'Se repite',
+        dueDate: 'Fecha límite',
+        weekdays: 'Días',
+        startDate: 'Empieza',
+        endDate: 'Fin (opcional)',
+        reminderTime: 'Recordatorio diario (opcional)',
+        reminderHelp: {
+            once: 'Avisa cada día hasta que la tarea esté hecha.',
+            repeating: 'Avisa cada día en que toca la tarea.',
+        },
+        checklist: 'Lista de comprobación',
+        itemNumber: 'Punto {{number}}',
+        itemText: 'Qué hay que hacer',
+        newItem: 'Añadir un punto',
+        newItemHelp:
+            'Pulsa Intro para añadirlo. Pega una lista para añadir un punto por línea.',
+        addItem: 'Añadir a la lista',
+    },
+    errors: {
+        title: 'Ponle un título a la tarea.',
+        newItemText: 'Una lista puede tener hasta {{limit}} puntos.',
+        assignee_ids:
+            'Elige al menos a una persona o asígnala a quien tenga turno.',
+        site_id: 'Elige el sitio.',
+        repeat_weekdays: 'Elige al menos un día.',
+        end_date: 'El fin no puede ser anterior al inicio.',
+    },
+}

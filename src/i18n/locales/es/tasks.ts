@@ -1,3 +1,69 @@
 import type { Translations } from '../en'
 
-export const tasks: Translations['tasks'] = {}
+export const tasks: Translations['tasks'] = {
+    title: 'Tareas',
+    task: 'Tarea',
+    myTasks: 'Mis tareas',
+    allTasks: 'Todas las tareas',
+    dueToday: 'Para hoy',
+    dueOn: 'Para {{day}}',
+    dueOnDetail: 'para {{day}}',
+    overdueSince: 'Atrasada desde {{day}}',
+    reminderAt: 'recordatorio {{time}}',
+    progress: '{{done_count}} de {{item_count}}',
+    progressDone: '{{done_count}} de {{item_count}} hechos',
+    everyDay: 'Todos los días',
+    everyWeekday: 'De lunes a viernes',
+    assignedBy:
+        'Asignada por {{name}}. La tarea está hecha cuando se marcan todos los puntos.',
+    replacedItems: 'Marcados antes de que cambiara la lista',
+    openAssignment: 'Todos los que tienen esta tarea',
+    sendReminder: 'Enviar un recordatorio ahora',
+    reminderSentTo: 'Recordatorio enviado a {{name}}',
+    openItems_one:
+        'Queda {{count}} punto sin marcar. Puedes fichar la salida igualmente.',
+    openItems_other:
+        'Quedan {{count}} puntos sin marcar. Puedes fichar la salida igualmente.',
+    viewOpenItems: 'Terminar antes',
+    days: {
+        yesterday: 'ayer',
+        today: 'hoy',
+        tomorrow: 'mañana',
+    },
+    states: {
+        overdue: 'Con retraso',
+        today: 'Hoy',
+        upcoming: 'Próximas',
+        todo: 'Por hacer',
+        done: 'Hecho',
+        missed: 'Sin hacer',
+        cancelled: 'Cancelada',
+    },
+    empty: {
+        title: 'No tienes tareas',
+        description:
+            'Cuando tu responsable te asigne una tarea o una lista, aparecerá aquí.',
+    },
+    item: {
+        ticked: 'Punto marcado',
+        unticked: 'Punto desmarcado',
+        undo: 'Deshacer',
+        notTicked: 'Sin marcar',
+        photoRequired: 'Foto obligatoria',
+        photoAdded: 'foto añadida',
+        quotedNote: '«{{note}}»',
+        waitingToSend: 'pendiente de envío',
+        openDetails: 'Nota y foto: {{text}}',
+        takePhotoOf: 'Hacer foto: {{text}}',
+        photoOf: 'Foto: {{text}}',
+        proofTitle: 'Nota y foto',
+        note: 'Nota (opcional)',
+        retakePhoto: 'Repetir foto',
+        removePhoto: 'Quitar foto',
+        photoMissing: 'Añade una foto para marcar este punto.',
+        saveAndTick: 'Guardar y marcar',
+        history: 'Historial',
+        tickedBy: 'Marcado por {{name}}',
+        untickedBy: 'Desmarcado por {{name}}',
+    },
+}

@@ -1,0 +1,37 @@
+from datetime import timedelta
+
+from django.utils import timezone
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from shiftpin.companies.users import get_request_user
+from shiftpin.reminders.reminder import ReminderWindow
+from shiftpin.reminders.schedule import build_reminders
+from shiftpin.reminders.serializers import ReminderListSerializer, ReminderQuerySerializer
+
+LOOKAHEAD = timedelta(days=7)
+
+
+class ReminderListView(APIView):
+    @extend_schema(
+        operation_id="listReminders",
+        parameters=[ReminderQuerySerializer],
+        responses=ReminderListSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        """List the caller's reminders of the next 7 days, earliest first.
+
+        Every shift has a `clock_out` reminder, so that a phone can schedule it after an offline
+        clock-in. The phone must schedule it only while the user is clocked in.
+        """
+        query = ReminderQuerySerializer(data=request.query_params)
+        query.is_valid(raise_exception=True)
+        user = get_request_user(request)
+        now = timezone.now()
+        window = ReminderWindow(company=user.company, user=user, start=now, end=now + LOOKAHEAD)
+        reminders = build_reminders(window)
+        if kind := query.validated_data.get("kind"):
+            reminders = [reminder for reminder in reminders if reminder.kind == kind]
+        return Response(ReminderListSerializer({"results": reminders, "next": None}).data)

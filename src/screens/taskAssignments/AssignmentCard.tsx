@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next'
+import { Text } from 'react-native-paper'
+
+import type { TaskAssignment } from '../../api/generated'
+import { Card } from '../../components/Card'
+import { IconText } from '../../components/IconText'
+import { Fill, Row, WrappingRow } from '../../components/layout'
+import { TaskFacts } from '../tasks/TaskFacts'
+import { AssignmentStatusChip } from './AssignmentStatusChip'
+import { useAssignmentText } from './useAssignmentText'
+
+interface AssignmentCardProps {
+    readonly assignment: TaskAssignment
+}
+
+export function AssignmentCard({ assignment }: AssignmentCardProps) {
+    const { t } = useTranslation()
+    const { audience, dates } = useAssignmentText(assignment)
+    const { description, checklist } = assignment
+
+    return (
+        <Card>
+            <Row>
+                <Fill>
+                    <Text variant="titleMedium">{audience}</Text>
+                </Fill>
+                <AssignmentStatusChip assignment={assignment} />
+            </Row>
+            <TaskFacts task={assignment} />
+            <WrappingRow>
+                <IconText icon="calendar-today" text={dates} />
+                {checklist.length > 0 && (
+                    <IconText
+                        icon="format-list-checks"
+                        text={t('taskAssignments.itemCount', {
+                            count: checklist.length,
+                        })}
+                    />
+                )}
+            </WrappingRow>
+            {description ? (
+                <Text variant="bodyMedium">{description}</Text>
+            ) : null}
+        </Card>
+    )
+}

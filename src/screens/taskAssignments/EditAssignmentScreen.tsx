@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next'
+
+import {
+    useUpdateTaskAssignmentMutation,
+    type TaskAssignment,
+} from '../../api/generated'
+import { useValidatedForm } from '../../components/form/useValidatedForm'
+import { Notice } from '../../components/Notice'
+import { useSnackbar } from '../../context/SnackbarProvider'
+import { AssignmentForm } from './AssignmentForm'
+import { AssignmentLoader } from './AssignmentLoader'
+import { assignmentSchema, toAssignmentValues } from './assignmentValues'
+
+interface EditAssignmentFormProps {
+    readonly assignment: TaskAssignment
+}
+
+function EditAssignmentForm({ assignment }: EditAssignmentFormProps) {
+    const { t } = useTranslation()
+    const showSnackbar = useSnackbar()
+    const form = useValidatedForm(
+        assignmentSchema,
+        toAssignmentValues(assignment),
+    )
+    const [updateAssignment] = useUpdateTaskAssignmentMutation()
+
+    return (
+        <AssignmentForm
+            title={t('taskAssignments.form.editTitle')}
+            form={form}
+            header={
+                <Notice
+                    tone="secondary"
+                    icon="information-outline"
+                    message={t('taskAssignments.form.editNotice')}
+                />
+            }
+            onSubmit={async (patchedTaskAssignmentRequest) => {
+                await updateAssignment({
+                    id: assignment.id,
+                    patchedTaskAssignmentRequest,
+                }).unwrap()
+                showSnackbar(t('taskAssignments.form.saved'))
+            }}
+        />
+    )
+}
+
+export default function EditAssignmentScreen() {
+    return (
+        <AssignmentLoader>
+            {(assignment) => <EditAssignmentForm assignment={assignment} />}
+        </AssignmentLoader>
+    )
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import { ListCard } from '../../components/Card'
+import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice'
+import { SectionHeader } from '../../components/SectionHeader'
+import { useIsAdmin } from '../../hooks/useIsAdmin'
+import { useToday } from '../../hooks/useToday'
+import { useAppSelector } from '../../store/hooks'
+import { selectMyTaskItems } from '../../store/mergedTaskItems'
+import { TaskRow } from './TaskRow'
+import { filterByState } from './taskState'
+
+const MAX_ROW_COUNT = 5
+
+export function DueTodaySection() {
+    const { t } = useTranslation()
+    const today = useToday()
+    const isAdmin = useIsAdmin()
+    const taskItems = useAppSelector(selectMyTaskItems) ?? []
+    const dueItems = [
+        ...filterByState(taskItems, 'today', today),
+        ...filterByState(taskItems, 'overdue', today),
+    ]
+
+    return (
+        <>
+            <NotificationPermissionNotice />
+            {dueItems.length > 0 && (
+                <>
+                    <SectionHeader
+                        title={t('tasks.dueToday')}
+                        action={{
+                            label: t('tasks.allTasks'),
+                            onPress: () =>
+                                router.navigate(
+                                    isAdmin ? '/my-tasks' : '/tasks',
+                                ),
+                        }}
+                    />
+                    <ListCard>
+                        {dueItems.slice(0, MAX_ROW_COUNT).map((taskItem) => (
+                            <TaskRow key={taskItem.id} taskItem={taskItem} />
+                        ))}
+                    </ListCard>
+                </>
+            )}
+        </>
+    )
+}

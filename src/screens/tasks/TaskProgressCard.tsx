@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next'
+import { Text } from 'react-native-paper'
+import { styled } from 'styled-components/native'
+
+import type { TaskItem } from '../../api/generated'
+import { Card } from '../../components/Card'
+import { IconText } from '../../components/IconText'
+import { WrappingRow } from '../../components/layout'
+import { ProgressBar } from '../../components/ProgressBar'
+import { NumericText } from '../../components/typography'
+import { TaskFacts } from './TaskFacts'
+import { TaskStateChip } from './TaskStateChip'
+
+interface TaskProgressCardProps {
+    readonly taskItem: TaskItem
+    readonly showsAssignee: boolean
+}
+
+export function TaskProgressCard({
+    taskItem,
+    showsAssignee,
+}: TaskProgressCardProps) {
+    const { t } = useTranslation()
+    const { done_count, item_count, description } = taskItem
+
+    return (
+        <Card>
+            <Heading>
+                <NumericText variant="headlineSmall" aria-live="polite">
+                    {t('tasks.progressDone', { done_count, item_count })}
+                </NumericText>
+                <TaskStateChip taskItem={taskItem} />
+            </Heading>
+            <ProgressBar
+                progress={done_count / item_count}
+                tone={taskItem.status === 'done' ? 'success' : 'primary'}
+                label={t('tasks.progress', { done_count, item_count })}
+            />
+            {showsAssignee && (
+                <IconText
+                    icon="account-outline"
+                    text={taskItem.assignee_name}
+                />
+            )}
+            <TaskFacts task={taskItem} />
+            {description ? (
+                <Text variant="bodyMedium">{description}</Text>
+            ) : null}
+        </Card>
+    )
+}
+
+const Heading = styled(WrappingRow)`
+    justify-content: space-between;
+`

@@ -1,0 +1,41 @@
+import type { TaskItemSummary } from '../../api/generated'
+import type { StatusAppearance } from '../../components/StatusChip'
+
+export type TaskState =
+    'overdue' | 'today' | 'upcoming' | 'done' | 'missed' | 'cancelled'
+
+export const TASK_STATE_APPEARANCES: Record<TaskState, StatusAppearance> = {
+    overdue: { tone: 'error', icon: 'clipboard-alert-outline' },
+    today: { tone: 'secondary', icon: 'clipboard-check-outline' },
+    upcoming: { tone: 'secondary', icon: 'calendar-blank-outline' },
+    done: { tone: 'success', icon: 'check' },
+    missed: { tone: 'warning', icon: 'calendar-remove-outline' },
+    cancelled: { tone: 'secondary', icon: 'cancel' },
+}
+
+/** Computed on the phone, so that a cached task changes state at midnight without a connection. */
+export function getTaskState(
+    taskItem: TaskItemSummary,
+    today: string,
+): TaskState {
+    if (taskItem.status === 'done') {
+        return 'done'
+    }
+    if (taskItem.is_cancelled) {
+        return 'cancelled'
+    }
+    if (taskItem.due_on < today) {
+        return taskItem.is_repeating ? 'missed' : 'overdue'
+    }
+    return taskItem.due_on === today ? 'today' : 'upcoming'
+}
+
+export function filterByState<Item extends TaskItemSummary>(
+    taskItems: readonly Item[],
+    state: TaskState,
+    today: string,
+): Item[] {
+    return taskItems.filter(
+        (taskItem) => getTaskState(taskItem, today) === state,
+    )
+}
