@@ -51,15 +51,21 @@ const config: ExpoConfig = {
         allowBackup: false,
         permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
         // The template and libraries declare these, but no feature uses them.
+        // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera needs it before Android 10.
         blockedPermissions: [
             'android.permission.READ_EXTERNAL_STORAGE',
             'android.permission.SYSTEM_ALERT_WINDOW',
-            'android.permission.WRITE_EXTERNAL_STORAGE',
         ],
     },
     ios: {
         bundleIdentifier: APPLICATION_ID,
         config: { usesNonExemptEncryption: false },
+        infoPlist: {
+            NSAppTransportSecurity: {
+                NSAllowsArbitraryLoads: false,
+                NSAllowsLocalNetworking: true,
+            },
+        },
     },
     plugins: [
         'expo-router',

@@ -1,15 +1,42 @@
 const expoPreset = require('jest-expo/jest-preset')
 
 const ESM_PACKAGES = 'react-redux|@reduxjs|immer|@shopify/flash-list|@formatjs'
+const PHONE_TEST_PATTERN = '\\.phone\\.test\\.tsx?$'
 
-module.exports = {
-    preset: 'jest-expo',
+const sharedOptions = {
     roots: ['<rootDir>/src'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/src/test/jestSetup.ts'],
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
     ),
+}
+
+/** Runs the `*.phone.test` files with the platform's own modules and the native adapters. */
+function buildPhoneProject(platform) {
+    return {
+        ...sharedOptions,
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        testMatch: ['**/*.phone.test.ts?(x)'],
+        setupFilesAfterEnv: [
+            ...sharedOptions.setupFilesAfterEnv,
+            '<rootDir>/src/test/nativeModuleMocks.ts',
+        ],
+    }
+}
+
+module.exports = {
+    projects: [
+        {
+            ...sharedOptions,
+            displayName: 'app',
+            preset: 'jest-expo',
+            testPathIgnorePatterns: [PHONE_TEST_PATTERN],
+        },
+        buildPhoneProject('android'),
+        buildPhoneProject('ios'),
+    ],
     // The first render in a file also transforms React Native's lazily required modules.
     testTimeout: 120_000,
 }
