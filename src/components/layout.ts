@@ -20,6 +20,11 @@ export const WrappingRow = styled(Row)`
     flex-wrap: wrap;
 `
 
+/** Two items at opposite ends, which stack when they do not fit. */
+export const SpreadRow = styled(WrappingRow)`
+    justify-content: space-between;
+`
+
 export const Fill = styled.View`
     flex: 1;
 `

@@ -100,6 +100,16 @@ export function createFormatters({
         return width === 'narrow' ? name.toUpperCase() : name
     }
 
+    /** "25 min", "3 h" or "3 h 5 min", for use inside a sentence. */
+    const formatMinutes = (totalMinutes: number) => {
+        const hours = Math.floor(totalMinutes / 60)
+        const minutes = totalMinutes % 60
+        if (hours === 0) {
+            return `${minutes} min`
+        }
+        return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`
+    }
+
     /** "40 m" or "1.8 km" */
     const formatDistance = (distanceM: number) =>
         distanceM < 1000
@@ -123,6 +133,7 @@ export function createFormatters({
         formatDateRange,
         formatTimeRange,
         formatWeekday,
+        formatMinutes,
         formatDistance,
         formatFileSize,
     }

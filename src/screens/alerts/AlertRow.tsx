@@ -10,6 +10,9 @@ import { useCompany } from '../../hooks/useCompany'
 import { useFormatters } from '../../hooks/useFormatters'
 import type { Tone } from '../../theme/tones'
 import { toLocalDate } from '../../utils/dates'
+import { joinDetails } from '../../utils/details'
+
+const NO_BREAK_SPACE = '\u00a0'
 
 const TONE_BY_KIND: Record<Alert['kind'], Tone> = {
     left_site: 'error',
@@ -72,7 +75,10 @@ export function AlertRow({ alert, displayedDate }: AlertRowProps) {
             title={t(`alerts.messages.${getMessageKey(alert)}`, {
                 name: alert.user_name,
             })}
-            description={`${location} · ${time}`}
+            description={joinDetails(
+                location,
+                time.replaceAll(' ', NO_BREAK_SPACE),
+            )}
             leading={
                 <UserAvatar
                     name={alert.user_name}

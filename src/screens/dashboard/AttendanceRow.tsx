@@ -1,5 +1,4 @@
 import { router } from 'expo-router'
-import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
 
 import type { DashboardRow } from '../../api/generated'
@@ -19,15 +18,6 @@ interface AttendanceRowProps {
     readonly status: AttendanceStatus
     /** The dashboard's date; a clock time from another date shows its own. */
     readonly date: string
-}
-
-function formatMinutes(totalMinutes: number, t: TFunction): string {
-    const hours = Math.floor(totalMinutes / 60)
-    const minutes = totalMinutes % 60
-    return t(hours > 0 ? 'dashboard.hoursAndMinutes' : 'dashboard.minutes', {
-        hours,
-        minutes,
-    })
 }
 
 function getRowPath({
@@ -67,8 +57,13 @@ function CallButton({ row }: Pick<AttendanceRowProps, 'row'>) {
 export function AttendanceRow({ row, status, date }: AttendanceRowProps) {
     const { t } = useTranslation()
     const { timezone } = useCompany()
-    const { formatDate, formatDateTime, formatTime, formatTimeRange } =
-        useFormatters()
+    const {
+        formatDate,
+        formatDateTime,
+        formatMinutes,
+        formatTime,
+        formatTimeRange,
+    } = useFormatters()
     const appearance = ATTENDANCE_APPEARANCE[status]
 
     const formatClockTime = (instant: string) =>
@@ -78,7 +73,7 @@ export function AttendanceRow({ row, status, date }: AttendanceRowProps) {
     const clockInstant =
         status === 'early_leave' ? row.time_entry_end : row.time_entry_start
     const detail = t(`dashboard.details.${status}`, {
-        duration: formatMinutes(row.minutes ?? 0, t),
+        duration: formatMinutes(row.minutes ?? 0),
         time: clockInstant ? formatClockTime(clockInstant) : '',
         date: row.leave_end_date ? formatDate(row.leave_end_date) : '',
     })

@@ -6,6 +6,7 @@ import styled from 'styled-components/native'
 
 import { invalidateResources } from '../../api/baseApi'
 import { WrappingRow } from '../../components/layout'
+import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice'
 import { QueryState } from '../../components/QueryState'
 import { SiteFilterChip } from '../../components/RecordFilterChips'
 import { TabScreen } from '../../components/Screen'
@@ -16,6 +17,7 @@ import { useFormatters } from '../../hooks/useFormatters'
 import { useToday } from '../../hooks/useToday'
 import { selectIsLive } from '../../store/connectivity'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
+import { FirstRunCard } from '../firstRun/FirstRunCard'
 import { useDashboard, type AttendanceStatus } from './attendance'
 import { AttendanceCounts } from './AttendanceCounts'
 import { PendingReviews } from './PendingReviews'
@@ -81,6 +83,8 @@ export default function DashboardScreen() {
         <TabScreen title={company.name}>
             <ScrollContent onRefresh={refreshDashboard}>
                 <SystemWarning />
+                <NotificationPermissionNotice />
+                <FirstRunCard />
                 <DateRow>
                     <DateText variant="bodyLarge">
                         {formatLongDate(dashboardQuery.data?.date ?? today)}

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native-paper'
-import styled from 'styled-components/native'
 
 import { useListShiftsQuery, type LeaveRequest } from '../../api/generated'
 import { Card, ListCard } from '../../components/Card'
 import { IconAvatar } from '../../components/IconAvatar'
 import { IconText } from '../../components/IconText'
-import { WrappingRow } from '../../components/layout'
+import { SpreadRow } from '../../components/layout'
 import { ListRow } from '../../components/ListRow'
 import { QueryState } from '../../components/QueryState'
 import { SectionHeader } from '../../components/SectionHeader'
@@ -33,7 +32,7 @@ function LeaveCard({ leaveRequest }: LeaveRequestProps) {
 
     return (
         <Card>
-            <CardHeader>
+            <SpreadRow>
                 <IconText
                     icon={LEAVE_TYPE_ICONS[type]}
                     text={t(`leave.types.${type}`)}
@@ -42,7 +41,7 @@ function LeaveCard({ leaveRequest }: LeaveRequestProps) {
                     {...LEAVE_STATUS_APPEARANCE[status]}
                     label={t(`leave.statuses.${status}`)}
                 />
-            </CardHeader>
+            </SpreadRow>
             <Text variant="headlineSmall">
                 {formatLeaveDates(leaveRequest, formatters)}
             </Text>
@@ -146,7 +145,3 @@ export function LeaveDetails({ leaveRequest }: LeaveRequestProps) {
         </>
     )
 }
-
-const CardHeader = styled(WrappingRow)`
-    justify-content: space-between;
-`

@@ -1,12 +1,11 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native-paper'
-import styled from 'styled-components/native'
 
 import type { Shift } from '../../api/generated'
 import { Card, ListCard } from '../../components/Card'
 import { IconText } from '../../components/IconText'
-import { WrappingRow } from '../../components/layout'
+import { SpreadRow } from '../../components/layout'
 import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
 import { SectionHeader } from '../../components/SectionHeader'
@@ -41,7 +40,7 @@ function ShiftCard({ shift }: ShiftProps) {
 
     return (
         <Card>
-            <CardHeader>
+            <SpreadRow>
                 <SecondaryText variant="labelLarge">
                     {formatLongDate(toLocalDate(shift.start, timezone))}
                 </SecondaryText>
@@ -51,7 +50,7 @@ function ShiftCard({ shift }: ShiftProps) {
                         label={t(`schedule.statuses.${shift.status}`)}
                     />
                 )}
-            </CardHeader>
+            </SpreadRow>
             <NumericText variant="headlineSmall">
                 {formatTimeRange(shift.start, shift.end)}
             </NumericText>
@@ -123,7 +122,3 @@ export function ShiftDetails({ shift }: ShiftProps) {
         </>
     )
 }
-
-const CardHeader = styled(WrappingRow)`
-    justify-content: space-between;
-`

@@ -9,6 +9,7 @@ import {
     toLocalDate,
     type DateRange,
 } from '../../utils/dates'
+import { joinDetails } from '../../utils/details'
 
 export type ShiftInterval = Pick<Shift, 'start' | 'end'>
 
@@ -71,7 +72,7 @@ export function isOvernight(
 }
 
 export function formatShiftLocation({ site_name, job_name }: Shift): string {
-    return job_name ? `${site_name} · ${job_name}` : site_name
+    return joinDetails(site_name, job_name)
 }
 
 export function formatReminder(

@@ -15,14 +15,12 @@ export const dashboard = {
     },
     details: {
         working: 'Since {{time}}',
-        late: '{{duration}} late · in {{time}}',
+        late: '{{duration}} late · in at {{time}}',
         absent: 'Did not clock in',
-        early_leave: '{{duration}} early · out {{time}}',
+        early_leave: '{{duration}} early · out at {{time}}',
         not_arrived: 'Due {{duration}} ago',
         on_leave: 'Until {{date}}',
     },
-    minutes: '{{minutes}} min',
-    hoursAndMinutes: '{{hours}} h {{minutes}} min',
     call: 'Call {{name}}',
     callFailed: 'This phone could not start a call to {{mobile}}.',
     empty: {

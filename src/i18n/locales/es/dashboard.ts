@@ -23,8 +23,6 @@ export const dashboard: Translations['dashboard'] = {
         not_arrived: 'Debía llegar hace {{duration}}',
         on_leave: 'Hasta el {{date}}',
     },
-    minutes: '{{minutes}} min',
-    hoursAndMinutes: '{{hours}} h {{minutes}} min',
     call: 'Llamar a {{name}}',
     callFailed: 'Este teléfono no pudo llamar al {{mobile}}.',
     empty: {

@@ -13,8 +13,7 @@ import { FormScreen } from '../../../components/form/FormScreen'
 import { SelectField } from '../../../components/form/SelectField'
 import { useValidatedForm } from '../../../components/form/useValidatedForm'
 import { Notice } from '../../../components/Notice'
-import { QueryState } from '../../../components/QueryState'
-import { Screen } from '../../../components/Screen'
+import { RecordLoader } from '../../../components/RecordLoader'
 import { useSnackbar } from '../../../context/SnackbarProvider'
 import { useCompany } from '../../../hooks/useCompany'
 import { useEmployeeOptions } from '../../../hooks/useOptions'
@@ -114,12 +113,9 @@ export default function EditShiftScreen() {
     const { id } = useLocalSearchParams<{ id: string }>()
     const shiftQuery = useGetShiftQuery({ id })
 
-    if (shiftQuery.currentData) {
-        return <EditShiftForm shift={shiftQuery.currentData} />
-    }
     return (
-        <Screen title={t('schedule.editShift')}>
-            <QueryState query={shiftQuery}>{() => null}</QueryState>
-        </Screen>
+        <RecordLoader title={t('schedule.editShift')} query={shiftQuery}>
+            {(shift) => <EditShiftForm shift={shift} />}
+        </RecordLoader>
     )
 }
