@@ -4110,15 +4110,8 @@ components:
       - user_id
     ClockEventRequest:
       type: object
+      description: An `in` has shift_id or job_id. An `out` has in_event_id.
       properties:
-        job_id:
-          type: string
-          format: uuid
-          nullable: true
-        task_id:
-          type: string
-          format: uuid
-          nullable: true
         id:
           type: string
           format: uuid
@@ -4156,6 +4149,14 @@ components:
         is_mocked:
           type: boolean
         shift_id:
+          type: string
+          format: uuid
+          nullable: true
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        task_id:
           type: string
           format: uuid
           nullable: true

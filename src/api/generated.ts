@@ -2233,8 +2233,6 @@ export type ClockEvent = {
   flag_details: FlagDetail[];
 };
 export type ClockEventRequest = {
-  job_id?: string | null;
-  task_id?: string | null;
   id: string;
   type: "in" | "out";
   at: string;
@@ -2245,6 +2243,8 @@ export type ClockEventRequest = {
   accuracy_m: number | null;
   is_mocked?: boolean;
   shift_id?: string | null;
+  job_id?: string | null;
+  task_id?: string | null;
   form_version_id?: string | null;
   form_answers?: {
     [key: string]:

@@ -6,6 +6,7 @@ from shiftpin.companies.users import lock_user
 from shiftpin.core.time import get_local_date
 from shiftpin.core.transactions import write_transaction
 from shiftpin.timekeeping.alerts import raise_outside_fence_alert
+from shiftpin.timekeeping.clock_in_queries import find_clock_in_refusal
 from shiftpin.timekeeping.clock_out import apply_clock_out
 from shiftpin.timekeeping.flags import detect_location_flags, detect_timing_flags
 from shiftpin.timekeeping.geofence import (
@@ -50,20 +51,6 @@ def assess_clock_event(event: ClockEvent) -> None:
     event.flag_values = location_flags | timing_flags
 
 
-def find_clock_in_refusal(event: ClockEvent) -> RefusalCode | None:
-    later_intervals = list(
-        TimeEntry.objects.filter(user_id=event.user_id)
-        .counted()
-        .ending_after(event.at)
-        .values_list("start", "end")
-    )
-    if any(end is None for _, end in later_intervals):
-        return RefusalCode.ALREADY_CLOCKED_IN
-    if any(start <= event.at for start, _ in later_intervals):
-        return RefusalCode.ENTRY_OVERLAP
-    return None
-
-
 def build_open_entry(in_event: ClockEvent) -> TimeEntry:
     entry = TimeEntry(
         company_id=in_event.company_id,
@@ -100,7 +87,7 @@ def accept_event(event: ClockEvent, entry: TimeEntry) -> None:
 
 
 def evaluate_clock_in(event: ClockEvent) -> None:
-    if refusal_code := find_clock_in_refusal(event):
+    if refusal_code := find_clock_in_refusal(user_id=event.user_id, at=event.at):
         refuse_event(event, refusal_code)
         return
     entry = build_open_entry(event)

@@ -1,6 +1,7 @@
 """The rules for times, breaks and jobs that are entered by hand."""
 
 from datetime import datetime
+from uuid import UUID
 
 from django.utils import timezone
 from django.utils.translation import gettext as _
@@ -8,7 +9,7 @@ from rest_framework.exceptions import ValidationError
 
 from shiftpin.core.errors import ConflictError
 from shiftpin.core.time import format_local_datetime
-from shiftpin.sites.models import Job, JobTask
+from shiftpin.sites.models import JobTask
 from shiftpin.timekeeping.entry_minutes import OPEN_END
 from shiftpin.timekeeping.intervals import count_whole_minutes
 from shiftpin.timekeeping.models import TimeEntry
@@ -31,15 +32,15 @@ def validate_duration(entry: TimeEntry) -> None:
         raise ValidationError({"break_minutes": _("The break can't be longer than the entry.")})
 
 
-def validate_task_in_job(*, task: JobTask | None, job: Job | None) -> None:
-    if task and (job is None or task.job_id != job.id):
+def validate_task_in_job(*, task: JobTask | None, job_id: UUID | None) -> None:
+    if task and task.job_id != job_id:
         raise ValidationError({"task_id": _("This task belongs to another job.")})
 
 
 def validate_job_and_task(entry: TimeEntry) -> None:
     if entry.job and entry.job.site_id != entry.site_id:
         raise ValidationError({"job_id": _("This job belongs to another site.")})
-    validate_task_in_job(task=entry.task, job=entry.job)
+    validate_task_in_job(task=entry.task, job_id=entry.job_id)
 
 
 def validate_no_overlap(entry: TimeEntry) -> None:

@@ -24,7 +24,7 @@ class ActivityEventSerializer(JobAndTaskInputMixin, BaseModelSerializer[Activity
         job, task = attrs.get("job"), attrs.get("task")
         if job is None and task:
             job = task.job
-        validate_task_in_job(task=task, job=job)
+        validate_task_in_job(task=task, job_id=job.id if job else None)
         return attrs | {"job": job}
 
     def create(self, validated_data: dict[str, Any]) -> ActivityEvent:

@@ -1,29 +1,17 @@
 from typing import Any
 
-from django.utils import timezone
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
-from shiftpin.companies.fields import CompanyRelatedField
-from shiftpin.companies.models import User
-from shiftpin.companies.users import get_request_user
 from shiftpin.core.serializers import BaseModelSerializer, FiniteFloatField, InstantField
-from shiftpin.media.fields import OwnMediaField
-from shiftpin.scheduling.models import Shift
 from shiftpin.sites.form_answers import (
     AnswerValueField,
     FormAnswerSerializer,
-    validate_form_answers,
 )
-from shiftpin.sites.models import FormVersion
-from shiftpin.timekeeping.clock_events import record_clock_event
-from shiftpin.timekeeping.clock_in_lookup import get_clock_in
-from shiftpin.timekeeping.entry_validation import validate_task_in_job
 from shiftpin.timekeeping.models import MAX_TEXT_LENGTH, ClockEvent, ClockEventType, RefusalCode
 from shiftpin.timekeeping.serializers.fields import (
     FlagsMixin,
     GeofenceSerializer,
-    JobAndTaskInputMixin,
 )
 
 
@@ -56,28 +44,13 @@ class RefusedClockEventSerializer(ClockEventSerializer):
         )
 
 
-def resolve_clock_in_fields(attrs: dict[str, Any], *, user: User) -> dict[str, Any]:
-    shift, job, task = attrs.get("shift"), attrs.get("job"), attrs.get("task")
-    if shift is None and job is None:
+def validate_clock_in(attrs: dict[str, Any]) -> dict[str, Any]:
+    if attrs.get("shift_id") is None and attrs.get("job_id") is None:
         raise serializers.ValidationError({"shift_id": _("Choose a shift or a job.")}, "required")
-    if shift and (shift.user_id != user.id or shift.status == Shift.Status.DRAFT):
-        raise serializers.ValidationError(
-            {"shift_id": _("This item can't be found.")}, "does_not_exist"
-        )
-    # What the phone chose wins over the shift, which may have been edited while it was offline.
-    if job is None and task:
-        job = task.job
-    validate_task_in_job(task=task, job=job)
-    return {
-        "site": job.site if job else attrs["shift"].site,
-        "job": job or attrs["shift"].job,
-        "in_event_id": None,
-        "reported_end": None,
-        "edit_reason": "",
-    }
+    return attrs | {"in_event_id": None, "reported_end": None, "edit_reason": ""}
 
 
-def resolve_clock_out_fields(attrs: dict[str, Any], *, user: User) -> dict[str, Any]:
+def validate_clock_out(attrs: dict[str, Any]) -> dict[str, Any]:
     if attrs.get("in_event_id") is None:
         raise serializers.ValidationError({"in_event_id": _("Clock in first.")}, "required")
     if reported_end := attrs.get("reported_end"):
@@ -87,29 +60,25 @@ def resolve_clock_out_fields(attrs: dict[str, Any], *, user: User) -> dict[str, 
             raise serializers.ValidationError(
                 {"reported_end": _("This time is in the future.")}, "in_future"
             )
-    in_event = get_clock_in(user=user, in_event_id=attrs["in_event_id"])
-    return {"site": in_event.site, "shift": None, "job": None, "task": None}
+    return attrs | {"shift_id": None, "job_id": None, "task_id": None}
 
 
-class ClockEventInputSerializer(JobAndTaskInputMixin):
+class ClockEventInputSerializer(serializers.Serializer[None]):
+    """An `in` has shift_id or job_id. An `out` has in_event_id."""
+
     id = serializers.UUIDField()
     type = serializers.ChoiceField(ClockEventType.choices)
     at = InstantField()
     device_time = InstantField()
-    photo_id = OwnMediaField(source="photo", images_only=True)
+    photo_id = serializers.UUIDField()
     lat = FiniteFloatField(min_value=-90, max_value=90, allow_null=True)
     lng = FiniteFloatField(min_value=-180, max_value=180, allow_null=True)
     accuracy_m = FiniteFloatField(min_value=0, allow_null=True)
     is_mocked = serializers.BooleanField(required=False)
-    shift_id = CompanyRelatedField(
-        source="shift",
-        queryset=Shift.objects.select_related("site", "job"),
-        required=False,
-        allow_null=True,
-    )
-    form_version_id = CompanyRelatedField(
-        source="form_version", queryset=FormVersion.objects.all(), required=False, allow_null=True
-    )
+    shift_id = serializers.UUIDField(required=False, allow_null=True)
+    job_id = serializers.UUIDField(required=False, allow_null=True)
+    task_id = serializers.UUIDField(required=False, allow_null=True)
+    form_version_id = serializers.UUIDField(required=False, allow_null=True)
     form_answers = serializers.DictField(child=AnswerValueField(allow_null=True), required=False)
     note = serializers.CharField(max_length=MAX_TEXT_LENGTH, required=False, allow_blank=True)
     in_event_id = serializers.UUIDField(required=False, allow_null=True)
@@ -122,31 +91,15 @@ class ClockEventInputSerializer(JobAndTaskInputMixin):
         ref_name = "ClockEvent"
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        user = get_request_user(self.context["request"])
         if attrs["lat"] is not None or attrs["lng"] is not None:
             for name in ("lat", "lng", "accuracy_m"):
                 if attrs[name] is None:
                     raise serializers.ValidationError({name: _("The location is incomplete.")})
-
-        answers = attrs.pop("form_answers", {})
-        if form_version := attrs.get("form_version"):
-            attrs["form_answers"] = validate_form_answers(
-                form_version=form_version, answers=answers, user=user
-            )
-        elif answers:
+        if attrs.get("form_answers") and attrs.get("form_version_id") is None:
             raise serializers.ValidationError(
                 {"form_version_id": _("These answers don't say which form they are for.")},
                 "required",
             )
-
         if attrs["type"] == ClockEventType.IN:
-            return attrs | resolve_clock_in_fields(attrs, user=user)
-        return attrs | resolve_clock_out_fields(attrs, user=user)
-
-    def create(self, validated_data: dict[str, Any]) -> ClockEvent:
-        user = get_request_user(self.context["request"])
-        event = ClockEvent(
-            company_id=user.company_id, user=user, received_at=timezone.now(), **validated_data
-        )
-        record_clock_event(event)
-        return event
+            return validate_clock_in(attrs)
+        return validate_clock_out(attrs)

@@ -40,7 +40,7 @@ class JobAndTaskNamesMixin(serializers.Serializer[Any]):
 
 class JobAndTaskInputMixin(serializers.Serializer[Any]):
     job_id = CompanyRelatedField(
-        source="job", queryset=Job.objects.select_related("site"), required=False, allow_null=True
+        source="job", queryset=Job.objects.all(), required=False, allow_null=True
     )
     task_id = CompanyRelatedField(
         source="task", queryset=JobTask.objects.all(), required=False, allow_null=True

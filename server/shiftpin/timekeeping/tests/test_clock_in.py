@@ -224,3 +224,11 @@ def test_form_attached_later_does_not_fail_queued_clock_in(phone, site, company)
     site.save()
 
     assert phone.clock_in().status_code == 201
+
+
+def test_clock_in_to_shift_runs_few_queries(phone, employee, job, django_assert_max_num_queries):
+    shift = ShiftFactory(user=employee, site=job.site, job=job)
+
+    # The token, three reads, two INSERTs, and the savepoint of the test's own transaction.
+    with django_assert_max_num_queries(8):
+        phone.clock_in(shift_id=shift.id)

@@ -1,5 +1,6 @@
 from django.db import IntegrityError
 from django.db.models import Prefetch
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework import mixins, status
 from rest_framework.decorators import action
@@ -12,7 +13,12 @@ from shiftpin.companies.permissions import IsAdmin
 from shiftpin.companies.users import get_request_user
 from shiftpin.companies.views import CompanyScopedViewSet
 from shiftpin.core.idempotency import IdempotentCreateMixin, find_replayed_record
-from shiftpin.timekeeping.clock_events import dismiss_refused_event, reevaluate_refused_event
+from shiftpin.timekeeping.clock_event_references import resolve_references
+from shiftpin.timekeeping.clock_events import (
+    dismiss_refused_event,
+    record_clock_event,
+    reevaluate_refused_event,
+)
 from shiftpin.timekeeping.clock_in_lookup import build_refusal_error
 from shiftpin.timekeeping.location_samples import SubmittedReading, record_location_samples
 from shiftpin.timekeeping.models import ActivityEvent, ClockEvent, ClockEventType, LocationSample
@@ -24,11 +30,25 @@ from shiftpin.timekeeping.serializers.clock_events import (
 )
 from shiftpin.timekeeping.serializers.location_samples import LocationSampleBatchSerializer
 
+# Building a serializer's fields took a quarter of each clock-in. These two are given no data,
+# instance or context, so they hold no state and every request can share them.
+EVENT_INPUT_SERIALIZER = ClockEventInputSerializer()
+EVENT_SERIALIZER = ClockEventSerializer()
+
+
+def parse_clock_event(request: Request) -> ClockEvent:
+    user = get_request_user(request)
+    values = EVENT_INPUT_SERIALIZER.run_validation(request.data)
+    answers = values.pop("form_answers", {})
+    event = ClockEvent(company_id=user.company_id, user=user, received_at=timezone.now(), **values)
+    resolve_references(event, answers=answers)
+    return event
+
 
 def build_event_response(event: ClockEvent, *, status_code: int) -> Response:
     if event.refusal_code:
         raise build_refusal_error(event.refusal_code)
-    return Response(ClockEventSerializer(event).data, status=status_code)
+    return Response(EVENT_SERIALIZER.to_representation(event), status=status_code)
 
 
 def build_replay_response(stored_event: ClockEvent) -> Response:
@@ -49,10 +69,9 @@ class ClockEventViewSet(mixins.RetrieveModelMixin, CompanyScopedViewSet[ClockEve
         responses={200: ClockEventSerializer, 201: ClockEventSerializer},
     )
     def create(self, request: Request) -> Response:
-        serializer = ClockEventInputSerializer(data=request.data, context={"request": request})
         try:
-            serializer.is_valid(raise_exception=True)
-            event = serializer.save()
+            event = parse_clock_event(request)
+            record_clock_event(event)
         except (IntegrityError, ValidationError):
             # A repeated id always fails here, so a first attempt needs no lookup.
             stored_event = find_replayed_record(ClockEvent, request=request, creator_field="user")
