@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it, jest } from '@jest/globals'
+import { beforeEach, expect, it, jest } from '@jest/globals'
 
 import {
     createFakeLocation,
@@ -12,10 +12,6 @@ beforeEach(() => {
     jest.useFakeTimers()
     location = createFakeLocation()
     location.position = null
-})
-
-afterEach(() => {
-    jest.useRealTimers()
 })
 
 it.each([

@@ -1,5 +1,6 @@
 import { DateTimePicker } from '@expo/ui/community/datetime-picker'
-import { format, parse } from 'date-fns'
+import { format } from 'date-fns/format'
+import { parseISO } from 'date-fns/parseISO'
 import { useState } from 'react'
 import { Platform } from 'react-native'
 import { useTheme } from 'styled-components/native'
@@ -11,10 +12,10 @@ import { nativeSystem } from './system'
 const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' }
 
 // Every time of day exists on this date; on today's, a daylight saving change could skip an hour.
-const REFERENCE_DATE = new Date(2026, 0, 15)
+const REFERENCE_DATE = '2026-01-15'
 
 function parseValue(value: string, mode: DateTimePickerProps['mode']): Date {
-    return parse(value, VALUE_FORMATS[mode], REFERENCE_DATE)
+    return parseISO(mode === 'date' ? value : `${REFERENCE_DATE}T${value}`)
 }
 
 export default function NativeDateTimePicker(props: DateTimePickerProps) {

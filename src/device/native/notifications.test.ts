@@ -5,7 +5,15 @@ import { asMock, getLastArgument } from '../../test/mocks'
 import { setPlatform } from '../../test/platform'
 import { nativeNotifications } from './notifications'
 
-jest.mock('expo-notifications')
+jest.mock('expo-notifications', () => ({
+    AndroidImportance: { HIGH: 6 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    addNotificationResponseReceivedListener: jest.fn(),
+    clearLastNotificationResponse: jest.fn(),
+    getLastNotificationResponse: jest.fn(),
+    scheduleNotificationAsync: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+}))
 
 const REMINDER = {
     id: 'shift-1',

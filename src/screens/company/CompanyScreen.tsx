@@ -14,7 +14,7 @@ import { useCompany } from '../../hooks/useCompany'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { useFormatters } from '../../hooks/useFormatters'
 import { listWeekdays } from '../../utils/dates'
-import { ChoiceRow } from '../settings/ChoiceRow'
+import { ChoiceRow } from '../../components/ChoiceRow'
 import { TimezoneRow } from './TimezoneRow'
 import { useCompanyUpdate } from './useCompanyUpdate'
 

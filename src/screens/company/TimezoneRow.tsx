@@ -4,7 +4,7 @@ import { useListTimezonesQuery } from '../../api/generated'
 import { useConfirmation } from '../../context/ConfirmationProvider'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { useCompany } from '../../hooks/useCompany'
-import { ChoiceRow } from '../settings/ChoiceRow'
+import { ChoiceRow } from '../../components/ChoiceRow'
 import { useCompanyUpdate } from './useCompanyUpdate'
 
 function formatTimezone(name: string): string {

@@ -8,7 +8,7 @@ import { LANGUAGES, type Language } from '../../i18n/i18n'
 import { chooseLanguage } from '../../services/language'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { preferencesChanged, selectPreferences } from '../../store/preferences'
-import { ChoiceRow } from './ChoiceRow'
+import { ChoiceRow } from '../../components/ChoiceRow'
 
 export function DisplaySection() {
     const { t } = useTranslation()

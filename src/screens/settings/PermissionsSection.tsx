@@ -6,9 +6,10 @@ import { IconAvatar } from '../../components/IconAvatar'
 import { ListRow } from '../../components/ListRow'
 import { SectionHeader } from '../../components/SectionHeader'
 import { useDevice } from '../../context/DeviceProvider'
+import type { LocationAccess } from '../../device/location'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { LocationConsentSheet } from '../tracking/LocationConsent'
-import type { PermissionsProps } from './usePermissions'
+import { usePermissions } from './usePermissions'
 
 const ROWS = [
     { name: 'camera', icon: 'camera-outline', missingTone: 'error' },
@@ -22,31 +23,29 @@ const ROWS = [
 
 type PermissionName = (typeof ROWS)[number]['name']
 
-export function PermissionsSection({
-    permissions,
-    onChange,
-}: PermissionsProps) {
+export function PermissionsSection() {
     const { t } = useTranslation()
     const { camera, system } = useDevice()
+    const { permissions, refreshPermissions } = usePermissions()
     const [consentSubject, setConsentSubject] = useState<PermissionName | null>(
         null,
     )
 
     const changePermission = useAsyncAction(async (name: PermissionName) => {
-        if (permissions[name] === 'servicesOff') {
+        const status = permissions?.[name]
+        if (status === 'servicesOff') {
             await system.openLocationSettings()
-        } else if (permissions[name] !== 'undetermined') {
+        } else if (status !== 'undetermined') {
             await system.openSettings()
         } else if (name === 'camera') {
             await camera.requestPermission()
-            onChange()
+            refreshPermissions()
         } else {
             setConsentSubject(name)
         }
     })
 
-    function describePermission(name: PermissionName) {
-        const status = permissions[name]
+    function describePermission(name: PermissionName, status: LocationAccess) {
         return status === 'denied' || status === 'undetermined'
             ? t(`settings.permissions.${name}.missing`)
             : t(`settings.permissions.${status}`)
@@ -54,8 +53,10 @@ export function PermissionsSection({
 
     function handleConsentClose() {
         setConsentSubject(null)
-        onChange()
+        refreshPermissions()
     }
+
+    if (!permissions) return null
 
     return (
         <>
@@ -75,7 +76,10 @@ export function PermissionsSection({
                             />
                         }
                         title={t(`settings.permissions.${name}.title`)}
-                        description={describePermission(name)}
+                        description={describePermission(
+                            name,
+                            permissions[name],
+                        )}
                         onPress={() => changePermission.run(name)}
                     />
                 ))}

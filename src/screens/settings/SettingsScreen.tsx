@@ -11,7 +11,6 @@ import { useDevice } from '../../context/DeviceProvider'
 import { DisplaySection } from './DisplaySection'
 import { PermissionsSection } from './PermissionsSection'
 import { RemindersSection } from './RemindersSection'
-import { usePermissions } from './usePermissions'
 
 function AboutSection() {
     const { t } = useTranslation()
@@ -44,24 +43,13 @@ function AboutSection() {
 
 export default function SettingsScreen() {
     const { t } = useTranslation()
-    const { permissions, refreshPermissions } = usePermissions()
 
     return (
         <Screen title={t('navigation.settings')}>
             <ScrollContent>
                 <DisplaySection />
-                {permissions && (
-                    <>
-                        <RemindersSection
-                            permissions={permissions}
-                            onChange={refreshPermissions}
-                        />
-                        <PermissionsSection
-                            permissions={permissions}
-                            onChange={refreshPermissions}
-                        />
-                    </>
-                )}
+                <RemindersSection />
+                <PermissionsSection />
                 <AboutSection />
             </ScrollContent>
         </Screen>

@@ -3,20 +3,13 @@ import { useEffect, useState } from 'react'
 import { useDevice } from '../../context/DeviceProvider'
 import type { Device } from '../../device/device'
 
-export type Permissions = Awaited<ReturnType<typeof readPermissions>>
+type Permissions = Awaited<ReturnType<typeof readPermissions>>
 
-export interface PermissionsProps {
-    readonly permissions: Permissions
-    readonly onChange: () => void
-}
-
-async function readPermissions({ camera, location, notifications }: Device) {
+async function readPermissions({ camera, location }: Device) {
     return {
         camera: await camera.getPermission(),
         location: await location.getAccess(),
         backgroundLocation: await location.getBackgroundPermission(),
-        notifications: await notifications.getPermission(),
-        hasExactAlarms: await notifications.canScheduleExactAlarms(),
     }
 }
 

@@ -11,22 +11,7 @@ export const settings = {
     },
     reminders: {
         title: 'Reminders',
-        notificationsOn: 'Notifications are on',
-        turnOnNotifications: 'Turn on notifications',
-        onPhone: 'Reminders arrive on this phone, even with no signal.',
-        onPhoneAndByFallback:
-            'Reminders arrive on this phone. Shift reminders also come by {{channels}}.',
-        byFallback:
-            'Notifications are off, so reminders arrive by {{channels}}.',
-        undeliverable: 'Notifications are off, so you get no reminders.',
-        channels: {
-            sms: 'text message',
-            email: 'email',
-            smsAndEmail: 'text message and email',
-        },
-        allowExactAlarms: 'Get reminders on time',
-        exactAlarmsHint:
-            'Allow “Alarms and reminders”, or your phone may show them late.',
+        delivery: 'How they arrive',
     },
     permissions: {
         title: 'Permissions',

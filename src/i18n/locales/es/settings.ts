@@ -13,23 +13,7 @@ export const settings: Translations['settings'] = {
     },
     reminders: {
         title: 'Recordatorios',
-        notificationsOn: 'Las notificaciones están activadas',
-        turnOnNotifications: 'Activar las notificaciones',
-        onPhone: 'Los recordatorios llegan a este teléfono, incluso sin señal.',
-        onPhoneAndByFallback:
-            'Los recordatorios llegan a este teléfono. Los de turnos también llegan por {{channels}}.',
-        byFallback:
-            'Las notificaciones están desactivadas y los recordatorios llegan por {{channels}}.',
-        undeliverable:
-            'Las notificaciones están desactivadas y no recibes recordatorios.',
-        channels: {
-            sms: 'SMS',
-            email: 'correo',
-            smsAndEmail: 'SMS y correo',
-        },
-        allowExactAlarms: 'Recibir los recordatorios a tiempo',
-        exactAlarmsHint:
-            'Permite «Alarmas y recordatorios» o el teléfono podría mostrarlos tarde.',
+        delivery: 'Cómo llegan',
     },
     permissions: {
         title: 'Permisos',

@@ -1,8 +1,8 @@
-import { IconAvatar } from '../../components/IconAvatar'
-import { ListRow } from '../../components/ListRow'
-import type { Option } from '../../components/OptionSheet'
-import { SelectSheet } from '../../components/SelectSheet'
-import { useDisclosure } from '../../hooks/useDisclosure'
+import { IconAvatar } from './IconAvatar'
+import { ListRow } from './ListRow'
+import type { Option } from './OptionSheet'
+import { SelectSheet } from './SelectSheet'
+import { useDisclosure } from '../hooks/useDisclosure'
 
 interface ChoiceRowProps<Value> {
     readonly icon: string
