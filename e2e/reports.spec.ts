@@ -106,6 +106,24 @@ test('a report draft survives a restart with its photo and signature', async ({
     await expect(page.getByRole('button', { name: 'Sign again' })).toBeVisible()
 })
 
+test('discarding a report draft removes its signature', async ({
+    company,
+    openApp,
+}) => {
+    await company.createSite()
+    const page = await openApp(await company.createEmployee(), '/daily-reports')
+    await fillReport(page)
+    await page.reload()
+
+    await page.getByRole('button', { name: 'Discard' }).click()
+    await expect(page.getByRole('button', { name: 'Cancel' })).toBeVisible()
+    await page.getByRole('button', { name: 'Discard' }).last().click()
+
+    await expect(
+        page.getByRole('button', { name: 'Add signature' }),
+    ).toBeVisible()
+})
+
 test('long notes and 20 photos continue over several pages', async ({
     company,
     openApp,

@@ -2,6 +2,8 @@ from dev.demo.drawings import create_pdf, create_photo, draw_scaffold
 from dev.demo.people import get_person
 from shiftpin.companies.models import Company
 from shiftpin.documents.models import SiteDocument
+from shiftpin.media.models import MediaFile
+from shiftpin.media.sharing import share_with_company
 from shiftpin.sites.models import Site
 
 EVACUATION_STEPS = (
@@ -30,19 +32,16 @@ PARAGRAPHS_BY_SITE_AND_TITLE = {
 }
 
 
+def create_document(site: Site, *, title: str, file: MediaFile) -> None:
+    SiteDocument.objects.create(company_id=site.company_id, site=site, title=title, file=file)
+    share_with_company([file])
+
+
 def load_documents(company: Company) -> None:
     admin = get_person(company, "Sam Carter")
     sites_by_name = {site.name: site for site in Site.objects.filter(company=company)}
     for (site_name, title), paragraphs in PARAGRAPHS_BY_SITE_AND_TITLE.items():
-        SiteDocument.objects.create(
-            company=company,
-            site=sites_by_name[site_name],
-            title=title,
-            file=create_pdf(admin, title=title, paragraphs=paragraphs),
-        )
-    SiteDocument.objects.create(
-        company=company,
-        site=sites_by_name["Maple Court"],
-        title="Scaffold layout, north side",
-        file=create_photo(admin, draw_scaffold),
-    )
+        pdf = create_pdf(admin, title=title, paragraphs=paragraphs)
+        create_document(sites_by_name[site_name], title=title, file=pdf)
+    photo = create_photo(admin, draw_scaffold)
+    create_document(sites_by_name["Maple Court"], title="Scaffold layout, north side", file=photo)

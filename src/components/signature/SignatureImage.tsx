@@ -1,6 +1,9 @@
+import { TouchableRipple } from 'react-native-paper'
 import { styled } from 'styled-components/native'
 
+import { useDisclosure } from '../../hooks/useDisclosure'
 import { MediaImage, type MediaReference } from '../MediaImage'
+import { PhotoViewer } from '../PhotoViewer'
 
 interface SignatureImageProps {
     readonly signature: MediaReference
@@ -15,15 +18,32 @@ export function SignatureImage({
     width,
     height = 120,
 }: SignatureImageProps) {
+    const viewer = useDisclosure()
+
     return (
-        <SignatureFrame style={{ width, height }}>
-            <MediaImage
-                media={signature}
-                label={label}
-                contentFit="contain"
-                style={{ flex: 1 }}
-            />
-        </SignatureFrame>
+        <>
+            <TouchableRipple
+                role="button"
+                aria-label={label}
+                onPress={viewer.open}
+            >
+                <SignatureFrame style={{ width, height }}>
+                    <MediaImage
+                        media={signature}
+                        label={label}
+                        contentFit="contain"
+                        style={{ flex: 1 }}
+                    />
+                </SignatureFrame>
+            </TouchableRipple>
+            {viewer.isOpen && (
+                <PhotoViewer
+                    title={label}
+                    photos={[signature]}
+                    onClose={viewer.close}
+                />
+            )}
+        </>
     )
 }
 

@@ -17,6 +17,7 @@ import { matchesSearch } from '../../utils/text'
 import { SignOffRow } from './SignOffRow'
 import { useSignOffs } from './useSignOffs'
 
+/** Attendees hold the phone here, so it shows who has signed but not their signatures. */
 export function AttendeeList({ post }: Readonly<{ post: Post }>) {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { CardSectionList } from '../../components/CardList'
+import { CardSectionList, type CardSection } from '../../components/CardList'
 import { EmptyState } from '../../components/EmptyState'
 import { FilterBar, FilterChip, ToggleChip } from '../../components/FilterChip'
 import { QueryState } from '../../components/QueryState'
@@ -11,11 +11,23 @@ import { TabScreen } from '../../components/Screen'
 import { useIsAdmin } from '../../hooks/useIsAdmin'
 import { usePostKindOptions } from './postKinds'
 import { PostRow } from './PostRow'
-import { usePosts, type PostFilters } from './usePosts'
+import { usePosts, type MergedPost, type PostFilters } from './usePosts'
 
 interface FiltersProps {
     readonly filters: PostFilters
     readonly onChange: (filters: PostFilters) => void
+}
+
+/** One section for each post, so that each has its own card; the first carries `title`. */
+function buildPostCards(
+    title: string,
+    posts: readonly MergedPost[],
+): CardSection<MergedPost>[] {
+    return posts.map((post, index) => ({
+        key: post.id,
+        title: index === 0 ? title : undefined,
+        items: [post],
+    }))
 }
 
 function FeedFilterBar({ filters, onChange }: FiltersProps) {
@@ -95,20 +107,14 @@ export default function FeedScreen() {
                 {(posts) => (
                     <CardSectionList
                         sections={[
-                            {
-                                key: 'needsAction',
-                                title: t('feed.needsAction'),
-                                items: posts.filter(
-                                    (post) => post.needs_action,
-                                ),
-                            },
-                            {
-                                key: 'latest',
-                                title: t('feed.latest'),
-                                items: posts.filter(
-                                    (post) => !post.needs_action,
-                                ),
-                            },
+                            ...buildPostCards(
+                                t('feed.needsAction'),
+                                posts.filter((post) => post.needs_action),
+                            ),
+                            ...buildPostCards(
+                                t('feed.latest'),
+                                posts.filter((post) => !post.needs_action),
+                            ),
                         ]}
                         getKey={(post) => post.id}
                         renderItem={(post) => <PostRow post={post} />}

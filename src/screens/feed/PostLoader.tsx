@@ -2,8 +2,7 @@ import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { QueryState } from '../../components/QueryState'
-import { Screen } from '../../components/Screen'
+import { RecordLoader } from '../../components/RecordLoader'
 import { usePost, type MergedPost } from './usePosts'
 
 interface PostLoaderProps {
@@ -16,11 +15,9 @@ export function PostLoader({ children }: PostLoaderProps) {
     const { id } = useLocalSearchParams<{ id: string }>()
     const postQuery = usePost(id)
 
-    return postQuery.data ? (
-        children(postQuery.data)
-    ) : (
-        <Screen title={t('feed.post')}>
-            <QueryState query={postQuery}>{children}</QueryState>
-        </Screen>
+    return (
+        <RecordLoader title={t('feed.post')} query={postQuery}>
+            {children}
+        </RecordLoader>
     )
 }

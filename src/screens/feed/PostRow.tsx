@@ -12,6 +12,7 @@ import { useFormatters } from '../../hooks/useFormatters'
 import { useIsAdmin } from '../../hooks/useIsAdmin'
 import { getResponseType } from '../../services/signOffs'
 import { toLocalDate } from '../../utils/dates'
+import { joinDetails } from '../../utils/details'
 import { POST_ICONS } from './postKinds'
 import type { MergedPost } from './usePosts'
 
@@ -60,13 +61,17 @@ export function PostRow({ post }: PostRowProps) {
     return (
         <ListRow
             title={post.title}
-            description={`${kind} · ${formatDate(toLocalDate(post.created_at, timezone))}`}
+            description={joinDetails(
+                kind,
+                formatDate(toLocalDate(post.created_at, timezone)),
+            )}
             leading={
                 <IconAvatar
                     icon={POST_ICONS[post.kind]}
                     tone={post.needs_action ? 'warning' : 'primary'}
                 />
             }
+            trailing={null}
             onPress={() => router.navigate(`/posts/${post.id}`)}
         >
             <Column $gap="sm">

@@ -1,8 +1,8 @@
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Post } from '../../api/generated'
 import { ListRow } from '../../components/ListRow'
-import { SignatureImage } from '../../components/signature/SignatureImage'
 import { UserAvatar } from '../../components/UserAvatar'
 import { useFormatters } from '../../hooks/useFormatters'
 import { getSignOffRemarks } from '../../services/signOffs'
@@ -11,13 +11,19 @@ import type { MergedSignOff } from './useSignOffs'
 interface SignOffRowProps {
     readonly post: Post
     readonly signOff: MergedSignOff
+    readonly trailing?: ReactNode
     readonly onPress?: () => void
 }
 
-export function SignOffRow({ post, signOff, onPress }: SignOffRowProps) {
+export function SignOffRow({
+    post,
+    signOff,
+    trailing,
+    onPress,
+}: SignOffRowProps) {
     const { t } = useTranslation()
     const { formatDateTime } = useFormatters()
-    const { user_name, at, signature_id, localSignature, isUnsent } = signOff
+    const { user_name, at, isUnsent } = signOff
     const lines = [
         at && formatDateTime(at),
         ...getSignOffRemarks(post, signOff),
@@ -34,16 +40,7 @@ export function SignOffRow({ post, signOff, onPress }: SignOffRowProps) {
                     tone={at === null ? 'primary' : 'success'}
                 />
             }
-            trailing={
-                signature_id === null ? undefined : (
-                    <SignatureImage
-                        signature={localSignature ?? { id: signature_id }}
-                        label={t('reports.signature.of', { name: user_name })}
-                        width={96}
-                        height={48}
-                    />
-                )
-            }
+            trailing={trailing}
             onPress={onPress}
         />
     )

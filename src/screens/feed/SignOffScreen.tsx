@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState'
 import { QueryState } from '../../components/QueryState'
 import { Screen } from '../../components/Screen'
 import { SharePdfButton } from '../../components/SharePdfButton'
+import { SignatureImage } from '../../components/signature/SignatureImage'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { defineSignOffSheetPdf } from '../../services/pdf/pdfDefinitions'
@@ -21,6 +22,20 @@ import { useSignOffs, type MergedSignOff } from './useSignOffs'
 interface SignOffButtonsProps {
     readonly post: Post
     readonly signOffs: readonly MergedSignOff[]
+}
+
+function SignatureThumbnail({ signOff }: Readonly<{ signOff: MergedSignOff }>) {
+    const { t } = useTranslation()
+    const { signature_id, localSignature, user_name } = signOff
+
+    return signature_id === null ? null : (
+        <SignatureImage
+            signature={localSignature ?? { id: signature_id }}
+            label={t('reports.signature.of', { name: user_name })}
+            width={88}
+            height={48}
+        />
+    )
 }
 
 function SignOffButtons({ post, signOffs }: SignOffButtonsProps) {
@@ -94,7 +109,13 @@ function SignOffSheet({ post }: Readonly<{ post: Post }>) {
                         ]}
                         getKey={(signOff) => signOff.user_id}
                         renderItem={(signOff) => (
-                            <SignOffRow post={post} signOff={signOff} />
+                            <SignOffRow
+                                post={post}
+                                signOff={signOff}
+                                trailing={
+                                    <SignatureThumbnail signOff={signOff} />
+                                }
+                            />
                         )}
                         emptyState={
                             <EmptyState

@@ -12,13 +12,13 @@ import { IconAvatar } from '../../components/IconAvatar'
 import { IconButton } from '../../components/IconButton'
 import { ListRow } from '../../components/ListRow'
 import { SummaryCard } from '../../components/SummaryCard'
-import { UserAvatar } from '../../components/UserAvatar'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { useFormatters } from '../../hooks/useFormatters'
 import {
     getCombinedReportTitle,
     sumHeadcount,
 } from '../../services/pdf/combinedReportTemplate'
+import { joinDetails } from '../../utils/details'
 import { DailyReportRow } from './DailyReportRow'
 import { useShareCombinedReport } from './useShareCombinedReport'
 
@@ -42,7 +42,10 @@ function CombinedReportRow({
     return (
         <ListRow
             title={title}
-            description={`${reportCount} · ${combinedReport.created_by_name}`}
+            description={joinDetails(
+                reportCount,
+                combinedReport.created_by_name,
+            )}
             leading={<IconAvatar icon="file-pdf-box" />}
             action={
                 <IconButton
@@ -72,13 +75,8 @@ function MissingSubcontractorRow({
     return (
         <ListRow
             title={subcontractor_company}
-            description={`${user_name} · ${lastReport}`}
-            leading={
-                <UserAvatar
-                    name={subcontractor_company}
-                    tone={last_report_date === null ? 'secondary' : 'warning'}
-                />
-            }
+            description={joinDetails(user_name, lastReport)}
+            descriptionTone={last_report_date === null ? undefined : 'warning'}
         />
     )
 }

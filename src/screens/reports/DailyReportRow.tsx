@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { ListRow } from '../../components/ListRow'
-import { UserAvatar } from '../../components/UserAvatar'
+import { joinDetails } from '../../utils/details'
 import { ReportStatusChip } from './ReportStatusChip'
 import type { MergedDailyReport } from './useDailyReports'
 
@@ -22,10 +22,10 @@ export function DailyReportRow({
     return (
         <ListRow
             title={title}
-            description={
-                hasSiteName ? `${report.site_name} · ${headcount}` : headcount
-            }
-            leading={<UserAvatar name={title} />}
+            description={joinDetails(
+                hasSiteName && report.site_name,
+                headcount,
+            )}
             trailing={<ReportStatusChip report={report} />}
             onPress={() => router.navigate(`/daily-reports/${report.id}`)}
         />

@@ -14,6 +14,7 @@ import { SharePdfButton } from '../../components/SharePdfButton'
 import { SignatureImage } from '../../components/signature/SignatureImage'
 import { useFormatters } from '../../hooks/useFormatters'
 import { defineDailyReportPdf } from '../../services/pdf/pdfDefinitions'
+import { joinDetails } from '../../utils/details'
 import { ReportStatusChip } from './ReportStatusChip'
 import { useDailyReport, type MergedDailyReport } from './useDailyReports'
 
@@ -38,9 +39,10 @@ function ReportDetails({ report }: Readonly<{ report: MergedDailyReport }>) {
                 />
                 <IconText
                     icon="account-outline"
-                    text={[report.author_name, report.subcontractor_company]
-                        .filter(Boolean)
-                        .join(' · ')}
+                    text={joinDetails(
+                        report.author_name,
+                        report.subcontractor_company,
+                    )}
                 />
                 <IconText
                     icon="account-hard-hat-outline"

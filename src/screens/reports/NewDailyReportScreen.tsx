@@ -38,7 +38,7 @@ const reportSchema = z.object({
         }),
     notes: z.string().trim().min(1).max(MAX_NOTES_LENGTH),
     photos: z.array(z.custom<UploadFile>()),
-    signature: z.custom<UploadFile>(Boolean, {
+    signature: z.custom<UploadFile | null>(Boolean, {
         error: () => i18n.t('reports.form.missingSignature'),
     }),
 })
@@ -61,16 +61,21 @@ export default function NewDailyReportScreen() {
             headcount: '',
             notes: '',
             photos: [],
+            signature: null,
         },
     )
     const { control } = form
     const siteOptions = useSiteOptions(useWatch({ control, name: 'site_id' }))
 
-    const submitReport = async (values: ReportValues) => {
+    const submitReport = async ({ signature, ...values }: ReportValues) => {
+        if (!signature) {
+            throw new Error('reportSchema accepted a null signature')
+        }
         const pdf = await dispatch(
             submitDailyReport({
                 ...values,
                 headcount: Number(values.headcount),
+                signature,
             }),
         )
         clearDraft()
