@@ -15,7 +15,7 @@ TITLE_BY_STATUS: dict[str, Promise] = {
 }
 
 
-def format_leave_dates(leave_request: LeaveRequest) -> Promise:
+def format_leave_dates(leave_request: LeaveRequest) -> str | Promise:
     start_text = format_day(leave_request.start_date)
     if leave_request.start_date == leave_request.end_date:
         return start_text

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -69,18 +68,15 @@ class BaseShiftSerializer(BaseModelSerializer[Shift]):
 
 
 class ShiftListSerializer(serializers.ListSerializer[Shift]):
+    """Looks up approved leave once for all rows."""
+
+    shift_ids_on_leave: set[UUID]
+
     def to_representation(self, data: Any) -> list[Any]:
-        """Look up approved leave once for all rows."""
         shifts = list(data)
-        self.context["shift_ids_on_leave"] = find_leave_conflicts(self, shifts)
+        company = get_request_user(self.context["request"]).company
+        self.shift_ids_on_leave = find_shift_ids_on_leave(company=company, shifts=shifts)
         return super().to_representation(shifts)
-
-
-def find_leave_conflicts(
-    serializer: serializers.BaseSerializer[Any], shifts: Sequence[Shift]
-) -> set[UUID]:
-    company = get_request_user(serializer.context["request"]).company
-    return find_shift_ids_on_leave(company=company, shifts=shifts)
 
 
 class ShiftSerializer(BaseShiftSerializer):
@@ -113,9 +109,9 @@ class ShiftSerializer(BaseShiftSerializer):
 
     def get_is_on_leave(self, shift: Shift) -> bool:
         """Whether the shift overlaps the employee's approved leave."""
-        if "shift_ids_on_leave" in self.context:
-            return shift.id in self.context["shift_ids_on_leave"]
-        return shift.id in find_leave_conflicts(self, [shift])
+        if isinstance(self.parent, ShiftListSerializer):
+            return shift.id in self.parent.shift_ids_on_leave
+        return shift.id in find_shift_ids_on_leave(company=shift.company, shifts=[shift])
 
     def validate_user_id(self, user: User) -> User:
         if user != self.get_stored_value("user"):

@@ -16,7 +16,7 @@ import { useIsAdmin } from '../../hooks/useIsAdmin'
 import { DatedShiftRow } from '../schedule/DatedShiftRow'
 import {
     countLeaveDays,
-    formatLeaveDates,
+    useLeaveDatesFormatter,
     LEAVE_STATUS_APPEARANCE,
     LEAVE_TYPE_ICONS,
 } from './leaveRequests'
@@ -27,7 +27,8 @@ interface LeaveRequestProps {
 
 function LeaveCard({ leaveRequest }: LeaveRequestProps) {
     const { t } = useTranslation()
-    const formatters = useFormatters()
+    const { formatDateTime } = useFormatters()
+    const formatLeaveDates = useLeaveDatesFormatter()
     const { type, status, note, created_at } = leaveRequest
 
     return (
@@ -43,7 +44,7 @@ function LeaveCard({ leaveRequest }: LeaveRequestProps) {
                 />
             </SpreadRow>
             <Text variant="headlineSmall">
-                {formatLeaveDates(leaveRequest, formatters)}
+                {formatLeaveDates(leaveRequest)}
             </Text>
             <IconText
                 icon="calendar-range"
@@ -54,7 +55,7 @@ function LeaveCard({ leaveRequest }: LeaveRequestProps) {
             <IconText
                 icon="send-outline"
                 text={t('leave.requestedAt', {
-                    time: formatters.formatDateTime(created_at),
+                    time: formatDateTime(created_at),
                 })}
             />
             {note ? <IconText icon="message-text-outline" text={note} /> : null}

@@ -6,10 +6,9 @@ import { IconAvatar } from '../../components/IconAvatar'
 import { ListRow } from '../../components/ListRow'
 import { StatusChip } from '../../components/StatusChip'
 import { UserAvatar } from '../../components/UserAvatar'
-import { useFormatters } from '../../hooks/useFormatters'
 import { useIsAdmin } from '../../hooks/useIsAdmin'
 import {
-    formatLeaveDates,
+    useLeaveDatesFormatter,
     LEAVE_STATUS_APPEARANCE,
     LEAVE_TYPE_ICONS,
 } from './leaveRequests'
@@ -21,8 +20,9 @@ interface LeaveRowProps {
 export function LeaveRow({ leaveRequest }: LeaveRowProps) {
     const { t } = useTranslation()
     const isAdmin = useIsAdmin()
+    const formatLeaveDates = useLeaveDatesFormatter()
     const { id, user_name, type, status } = leaveRequest
-    const dates = formatLeaveDates(leaveRequest, useFormatters())
+    const dates = formatLeaveDates(leaveRequest)
     const typeLabel = t(`leave.types.${type}`)
 
     return (

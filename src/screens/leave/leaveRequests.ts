@@ -1,6 +1,7 @@
 import type { LeaveRequest } from '../../api/generated'
 import type { StatusAppearance } from '../../components/StatusChip'
-import type { Formatters } from '../../i18n/formatters'
+import { useFormatters } from '../../hooks/useFormatters'
+import { useToday } from '../../hooks/useToday'
 import { countDaysBetween, type DateRange } from '../../utils/dates'
 
 export const LEAVE_TYPES = [
@@ -32,11 +33,17 @@ export function countLeaveDays({ start_date, end_date }: DateRange): number {
     return countDaysBetween(start_date, end_date) + 1
 }
 
-export function formatLeaveDates(
-    range: DateRange,
-    { formatDate, formatDateRange }: Formatters,
-): string {
-    return range.start_date === range.end_date
-        ? formatDate(range.start_date)
-        : formatDateRange(range)
+/** Returns a formatter that adds the year to leave outside the current year. */
+export function useLeaveDatesFormatter(): (range: DateRange) => string {
+    const { formatDate, formatDateRange } = useFormatters()
+    const currentYear = useToday().slice(0, 4)
+
+    return (range) => {
+        const dates =
+            range.start_date === range.end_date
+                ? formatDate(range.start_date)
+                : formatDateRange(range)
+        const year = range.end_date.slice(0, 4)
+        return year === currentYear ? dates : `${dates}, ${year}`
+    }
 }

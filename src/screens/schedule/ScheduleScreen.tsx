@@ -1,4 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router'
+import { router, useLocalSearchParams, useNavigation } from 'expo-router'
+import { CommonActions } from 'expo-router/react-navigation'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
@@ -30,13 +31,14 @@ import { WeekStrip } from './WeekStrip'
 /** Shows the `date` of a notification's link, and clears it so that the same link works again. */
 function useLinkedDate({ setDate }: Period): void {
     const { date } = useLocalSearchParams<{ date?: string }>()
+    const navigation = useNavigation()
 
     useEffect(() => {
         if (date) {
             setDate(z.iso.date().safeParse(date).data ?? null)
-            router.setParams({ date: undefined })
+            navigation.dispatch(CommonActions.setParams({ date: undefined }))
         }
-    }, [date, setDate])
+    }, [date, navigation, setDate])
 }
 
 export default function ScheduleScreen() {

@@ -5,7 +5,7 @@ import { Notice } from '../../components/Notice'
 import { useCompany } from '../../hooks/useCompany'
 import { useFormatters } from '../../hooks/useFormatters'
 import { isDateInRange, toLocalDate } from '../../utils/dates'
-import { formatLeaveDates } from '../leave/leaveRequests'
+import { useLeaveDatesFormatter } from '../leave/leaveRequests'
 import type { ShiftInterval } from './shifts'
 import { useExpiredLicences } from './useExpiredLicences'
 
@@ -19,7 +19,8 @@ interface ShiftWarningsProps {
 export function ShiftWarnings({ userIds, intervals }: ShiftWarningsProps) {
     const { t } = useTranslation()
     const { timezone } = useCompany()
-    const formatters = useFormatters()
+    const { formatDateWithYear } = useFormatters()
+    const formatLeaveDates = useLeaveDatesFormatter()
 
     const starts = intervals.map(({ start }) => Date.parse(start))
     // An interval excludes its end, so one that ends at midnight does not reach the next date.
@@ -50,7 +51,7 @@ export function ShiftWarnings({ userIds, intervals }: ShiftWarningsProps) {
                     icon="beach"
                     message={t('schedule.warnings.leaveDetail', {
                         name: leaveRequest.user_name,
-                        dates: formatLeaveDates(leaveRequest, formatters),
+                        dates: formatLeaveDates(leaveRequest),
                     })}
                 />
             ))}
@@ -62,7 +63,7 @@ export function ShiftWarnings({ userIds, intervals }: ShiftWarningsProps) {
                     message={t('schedule.warnings.licenceDetail', {
                         name: licence.user_name,
                         title: licence.title,
-                        date: formatters.formatDateWithYear(licence.expires_on),
+                        date: formatDateWithYear(licence.expires_on),
                     })}
                 />
             ))}

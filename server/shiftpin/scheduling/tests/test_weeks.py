@@ -1,5 +1,3 @@
-import pytest
-
 from shiftpin.scheduling.models import Shift
 from shiftpin.scheduling.tests.factories import ShiftFactory
 from shiftpin.sites.tests.factories import JobFactory
