@@ -6,8 +6,7 @@ import {
     useGetTaskAssignmentQuery,
     type TaskAssignment,
 } from '../../api/generated'
-import { QueryState } from '../../components/QueryState'
-import { Screen } from '../../components/Screen'
+import { RecordLoader } from '../../components/RecordLoader'
 
 interface AssignmentLoaderProps {
     /** Renders the whole screen, header included. */
@@ -20,11 +19,9 @@ export function AssignmentLoader({ children }: AssignmentLoaderProps) {
     const { id } = useLocalSearchParams<{ id: string }>()
     const assignmentQuery = useGetTaskAssignmentQuery({ id })
 
-    return assignmentQuery.currentData ? (
-        children(assignmentQuery.currentData)
-    ) : (
-        <Screen title={t('tasks.task')}>
-            <QueryState query={assignmentQuery}>{() => null}</QueryState>
-        </Screen>
+    return (
+        <RecordLoader title={t('tasks.task')} query={assignmentQuery}>
+            {children}
+        </RecordLoader>
     )
 }

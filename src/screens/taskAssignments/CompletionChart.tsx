@@ -4,7 +4,7 @@ import { styled } from 'styled-components/native'
 
 import type { TaskCompletionDay } from '../../api/generated'
 import { Card } from '../../components/Card'
-import { Column, Row, WrappingRow } from '../../components/layout'
+import { Column, Row, SpreadRow } from '../../components/layout'
 import { SecondaryText } from '../../components/typography'
 import { useFormatters } from '../../hooks/useFormatters'
 import { getWeekday } from '../../utils/dates'
@@ -76,14 +76,14 @@ export function CompletionChart({ days, selectedDate }: CompletionChartProps) {
     const percent = Math.floor((100 * finishedCount) / dueCount)
     return (
         <Card>
-            <Heading>
+            <SpreadRow>
                 <Text role="heading" variant="titleSmall">
                     {t('taskAssignments.detail.chartTitle')}
                 </Text>
                 <SecondaryText variant="labelLarge" $tone="success">
                     {t('taskAssignments.detail.percentDone', { percent })}
                 </SecondaryText>
-            </Heading>
+            </SpreadRow>
             <Bars $gap="xs">
                 {days.map((day) => (
                     <DayBar
@@ -96,10 +96,6 @@ export function CompletionChart({ days, selectedDate }: CompletionChartProps) {
         </Card>
     )
 }
-
-const Heading = styled(WrappingRow)`
-    justify-content: space-between;
-`
 
 const Bars = styled(Row)`
     align-items: flex-end;

@@ -8,16 +8,20 @@ import { useIsAdmin } from '../../hooks/useIsAdmin'
 import { useToday } from '../../hooks/useToday'
 import { useAppSelector } from '../../store/hooks'
 import { selectMyTaskItems } from '../../store/mergedTaskItems'
+import { PostActionRow } from '../feed/PostActionRow'
+import { usePostsNeedingAction } from '../feed/usePosts'
 import { TaskRow } from './TaskRow'
 import { filterByState } from './taskState'
 
-const MAX_ROW_COUNT = 5
+const MAX_TASK_COUNT = 5
+const MAX_POST_COUNT = 3
 
 export function DueTodaySection() {
     const { t } = useTranslation()
     const today = useToday()
     const isAdmin = useIsAdmin()
     const taskItems = useAppSelector(selectMyTaskItems) ?? []
+    const posts = usePostsNeedingAction()
     const dueItems = [
         ...filterByState(taskItems, 'today', today),
         ...filterByState(taskItems, 'overdue', today),
@@ -26,7 +30,7 @@ export function DueTodaySection() {
     return (
         <>
             <NotificationPermissionNotice />
-            {dueItems.length > 0 && (
+            {dueItems.length + posts.length > 0 && (
                 <>
                     <SectionHeader
                         title={t('tasks.dueToday')}
@@ -39,8 +43,11 @@ export function DueTodaySection() {
                         }}
                     />
                     <ListCard>
-                        {dueItems.slice(0, MAX_ROW_COUNT).map((taskItem) => (
+                        {dueItems.slice(0, MAX_TASK_COUNT).map((taskItem) => (
                             <TaskRow key={taskItem.id} taskItem={taskItem} />
+                        ))}
+                        {posts.slice(0, MAX_POST_COUNT).map((post) => (
+                            <PostActionRow key={post.id} post={post} />
                         ))}
                     </ListCard>
                 </>

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native-paper'
-import { styled } from 'styled-components/native'
 
 import type { TaskItem } from '../../api/generated'
 import { Card } from '../../components/Card'
 import { IconText } from '../../components/IconText'
-import { WrappingRow } from '../../components/layout'
+import { SpreadRow } from '../../components/layout'
 import { ProgressBar } from '../../components/ProgressBar'
 import { NumericText } from '../../components/typography'
 import { TaskFacts } from './TaskFacts'
@@ -25,12 +24,12 @@ export function TaskProgressCard({
 
     return (
         <Card>
-            <Heading>
+            <SpreadRow>
                 <NumericText variant="headlineSmall" aria-live="polite">
                     {t('tasks.progressDone', { done_count, item_count })}
                 </NumericText>
                 <TaskStateChip taskItem={taskItem} />
-            </Heading>
+            </SpreadRow>
             <ProgressBar
                 progress={done_count / item_count}
                 tone={taskItem.status === 'done' ? 'success' : 'primary'}
@@ -49,7 +48,3 @@ export function TaskProgressCard({
         </Card>
     )
 }
-
-const Heading = styled(WrappingRow)`
-    justify-content: space-between;
-`
