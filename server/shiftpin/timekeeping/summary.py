@@ -1,5 +1,6 @@
 """Totals of a set of entries. Rejected entries add no minutes."""
 
+from collections.abc import Mapping
 from typing import Any
 
 from django.db.models import Aggregate, Count, F, Q, QuerySet, Sum
@@ -36,7 +37,9 @@ def get_task_allocations(entries: QuerySet[TimeEntry]) -> QuerySet[TaskAllocatio
 
 
 def summarize_entries(entries: QuerySet[TimeEntry]) -> dict[str, Any]:
-    daily_totals = list(entries.values(date=F("work_date")).annotate(**TOTALS).order_by("date"))
+    daily_totals: list[Mapping[str, Any]] = list(
+        entries.values(date=F("work_date")).annotate(**TOTALS).order_by("date")
+    )
     employee_totals = (
         entries.values("user_id", user_name=F("user__name"))
         .annotate(**TOTALS)

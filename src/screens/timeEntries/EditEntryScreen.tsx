@@ -10,8 +10,7 @@ import {
 import { FormScreen } from '../../components/form/FormScreen'
 import { useValidatedForm } from '../../components/form/useValidatedForm'
 import { Notice } from '../../components/Notice'
-import { QueryState } from '../../components/QueryState'
-import { Screen } from '../../components/Screen'
+import { RecordLoader } from '../../components/RecordLoader'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import { useCompany } from '../../hooks/useCompany'
 import { EntryFields } from './EntryFields'
@@ -85,11 +84,12 @@ export default function EditEntryScreen() {
     const { id } = useLocalSearchParams<{ id: string }>()
     const entryQuery = useGetTimeEntryQuery({ id })
 
-    return entryQuery.data ? (
-        <EditEntryForm initialEntry={entryQuery.data} />
-    ) : (
-        <Screen title={t('timeEntries.form.editTitle')}>
-            <QueryState query={entryQuery}>{() => null}</QueryState>
-        </Screen>
+    return (
+        <RecordLoader
+            title={t('timeEntries.form.editTitle')}
+            query={entryQuery}
+        >
+            {(entry) => <EditEntryForm initialEntry={entry} />}
+        </RecordLoader>
     )
 }

@@ -10,10 +10,10 @@ import { NumericText, SecondaryText } from '../../components/typography'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useNow } from '../../hooks/useNow'
 import { calculatePaidMinutes } from '../../store/mergedTimeEntries'
+import { joinDetails } from '../../utils/details'
 import { formatDuration } from '../../utils/duration'
 import { EntryStatusChip } from './EntryStatusChip'
-import { describeMinutes, FlagChips } from './FlagChips'
-import { joinDetails } from './joinDetails'
+import { FlagChips } from './FlagChips'
 import { useEntryTimesFormatter } from './useEntryTimesFormatter'
 
 interface EntryOverviewProps {
@@ -53,6 +53,7 @@ function PunctualityChips({
     early_leave_minutes,
 }: Readonly<EntryEvidence>) {
     const { t } = useTranslation()
+    const { formatMinutes } = useFormatters()
 
     return (
         <>
@@ -61,7 +62,7 @@ function PunctualityChips({
                     tone="warning"
                     icon="clock-alert-outline"
                     label={t('timeEntries.entry.late', {
-                        duration: describeMinutes(late_minutes, t),
+                        duration: formatMinutes(late_minutes),
                     })}
                 />
             )}
@@ -70,7 +71,7 @@ function PunctualityChips({
                     tone="tertiary"
                     icon="exit-run"
                     label={t('timeEntries.entry.leftEarly', {
-                        duration: describeMinutes(early_leave_minutes, t),
+                        duration: formatMinutes(early_leave_minutes),
                     })}
                 />
             )}
@@ -80,7 +81,7 @@ function PunctualityChips({
 
 export function EntryOverview({ entry, evidence }: EntryOverviewProps) {
     const { t } = useTranslation()
-    const { formatDate } = useFormatters()
+    const { formatDate, formatMinutes } = useFormatters()
     const formatEntryTimes = useEntryTimesFormatter()
     const now = useNow()
     const paidHours = formatDuration(
@@ -104,9 +105,8 @@ export function EntryOverview({ entry, evidence }: EntryOverviewProps) {
                             formatEntryTimes(entry),
                             entry.break_minutes > 0 &&
                                 t('timeEntries.entry.break', {
-                                    duration: describeMinutes(
+                                    duration: formatMinutes(
                                         entry.break_minutes,
-                                        t,
                                     ),
                                 }),
                         )}

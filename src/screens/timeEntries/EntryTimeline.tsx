@@ -11,8 +11,8 @@ import { useFormatters } from '../../hooks/useFormatters'
 import { MIN_TOUCH_SIZE } from '../../theme/theme'
 import type { Tone } from '../../theme/tones'
 import { toLocalDate } from '../../utils/dates'
+import { joinDetails } from '../../utils/details'
 import { ClockEventRow } from './ClockEventRow'
-import { joinDetails } from './joinDetails'
 import { useEntryTimesFormatter } from './useEntryTimesFormatter'
 
 interface EntryTimelineProps {

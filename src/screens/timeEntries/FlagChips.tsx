@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
 
 import type { FlagDetail } from '../../api/generated'
@@ -23,22 +22,10 @@ interface FlagChipsProps {
     readonly flag_details: readonly FlagDetail[]
 }
 
-/** "25 min", "3 h" or "3 h 5 min", for use inside a sentence. */
-export function describeMinutes(totalMinutes: number, t: TFunction): string {
-    const hours = Math.floor(totalMinutes / 60)
-    const minutes = totalMinutes % 60
-    if (hours === 0) {
-        return t('timeEntries.duration.minutes', { minutes })
-    }
-    return minutes === 0
-        ? t('timeEntries.duration.hours', { hours })
-        : t('timeEntries.duration.hoursAndMinutes', { hours, minutes })
-}
-
 /** One chip for each flag, as a sentence with the flag's value. */
 export function FlagChips({ flag_details }: FlagChipsProps) {
     const { t } = useTranslation()
-    const { formatDistance } = useFormatters()
+    const { formatDistance, formatMinutes } = useFormatters()
 
     return flag_details.map(({ flag, value }) => {
         const amount = value ?? 0
@@ -46,7 +33,7 @@ export function FlagChips({ flag_details }: FlagChipsProps) {
             flag === 'clock_skew' && amount < 0 ? 'clock_skew_behind' : flag
         const label = t(`timeEntries.flags.${sentence}`, {
             distance: formatDistance(amount),
-            duration: describeMinutes(Math.abs(amount), t),
+            duration: formatMinutes(Math.abs(amount)),
         })
         return <StatusChip key={flag} {...APPEARANCES[flag]} label={label} />
     })

@@ -9,8 +9,8 @@ import type { StatusAppearance } from '../../components/StatusChip'
 import { useCompany } from '../../hooks/useCompany'
 import { useFormatters } from '../../hooks/useFormatters'
 import { toLocalDate } from '../../utils/dates'
+import { joinDetails } from '../../utils/details'
 import { formatDuration } from '../../utils/duration'
-import { joinDetails } from './joinDetails'
 
 const FIELD_NAMES: readonly (keyof EntryValues)[] = [
     'start',

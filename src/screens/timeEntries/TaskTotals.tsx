@@ -8,8 +8,8 @@ import { ProgressBar } from '../../components/ProgressBar'
 import { SectionHeader } from '../../components/SectionHeader'
 import { NumericText } from '../../components/typography'
 import { useDisclosure } from '../../hooks/useDisclosure'
+import { joinDetails } from '../../utils/details'
 import { formatDuration } from '../../utils/duration'
-import { joinDetails } from './joinDetails'
 import { sumPaidMinutes } from './sumPaidMinutes'
 
 const COLLAPSED_ROW_COUNT = 8

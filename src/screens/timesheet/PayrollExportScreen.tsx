@@ -24,8 +24,8 @@ import type { DateRange } from '../../utils/dates'
 import { formatDuration } from '../../utils/duration'
 import { parseFilterParams, toDateFilters } from '../timeEntries/entryFilters'
 import { RefusedEventsNotice } from '../timeEntries/RefusedEventsNotice'
-import { getPayPeriods, PAY_PERIOD_NAMES } from './payPeriods'
 import { describeStatusCounts } from './describeStatusCounts'
+import { getPayPeriods, PAY_PERIOD_NAMES } from './payPeriods'
 import { usePayrollExport } from './usePayrollExport'
 
 const GROUPINGS = ['entry', 'employee', 'job'] as const

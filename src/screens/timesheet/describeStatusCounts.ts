@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next'
 
 import type { TimeEntry, TimeEntrySummary } from '../../api/generated'
-import { joinDetails } from '../timeEntries/joinDetails'
+import { joinDetails } from '../../utils/details'
 
 type Status = TimeEntry['status']
 

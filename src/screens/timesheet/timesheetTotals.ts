@@ -1,8 +1,8 @@
 import type { TaskTotal } from '../../api/generated'
 import type { MergedTimeEntry } from '../../store/mergedTimeEntries'
 import { groupBy } from '../../utils/groupBy'
-import type { MinuteTotals } from '../timeEntries/TotalsCard'
 import { sumPaidMinutes } from '../timeEntries/sumPaidMinutes'
+import type { MinuteTotals } from '../timeEntries/TotalsCard'
 
 export interface TimesheetEntry extends MergedTimeEntry {
     /** For an open entry, the minutes so far. */

@@ -22,7 +22,7 @@ class LocationSampleSerializer(BaseModelSerializer[LocationSample]):
         )
 
 
-class LocationSampleBatchSerializer(serializers.Serializer[object]):
+class LocationSampleBatchSerializer(serializers.Serializer[LocationSample]):
     samples: serializers.ListSerializer[LocationSample] = serializers.ListSerializer(
         child=LocationSampleSerializer(),
         allow_empty=False,

@@ -7,11 +7,6 @@ export const timeEntries = {
     },
     untilNow: '{{start}} – now',
     taskTotals: 'By job and task',
-    duration: {
-        minutes: '{{minutes}} min',
-        hours: '{{hours}} h',
-        hoursAndMinutes: '{{hours}} h {{minutes}} min',
-    },
     flags: {
         outside_fence: 'Clocked {{distance}} from the site',
         no_location: 'Clocked with no location',

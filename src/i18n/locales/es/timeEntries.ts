@@ -9,11 +9,6 @@ export const timeEntries: Translations['timeEntries'] = {
     },
     untilNow: '{{start}} – ahora',
     taskTotals: 'Por trabajo y tarea',
-    duration: {
-        minutes: '{{minutes}} min',
-        hours: '{{hours}} h',
-        hoursAndMinutes: '{{hours}} h {{minutes}} min',
-    },
     flags: {
         outside_fence: 'Fichó a {{distance}} del sitio',
         no_location: 'Fichó sin ubicación',
