@@ -26,7 +26,7 @@ test('the admin sees an employee as signed, with the time, once they sign a tool
         `/posts/${post.id}/sign-offs`,
     )
     await expect(adminPage.getByText('0 of 1 signed')).toBeVisible()
-    const page = await openApp(employee)
+    const page = await openApp(employee, '/feed')
 
     await page.getByRole('button', { name: TALK.title }).click()
     await page.getByRole('button', { name: 'Sign', exact: true }).click()
@@ -37,6 +37,25 @@ test('the admin sees an employee as signed, with the time, once they sign a tool
     await expect(
         adminPage.getByRole('img', { name: 'Signature of Dan Okafor' }),
     ).toBeVisible()
+})
+
+test('a post is on Home until it is acknowledged', async ({
+    company,
+    openApp,
+}) => {
+    await company.admin.api.post('/posts', {
+        ...TALK,
+        requires_signature: false,
+    })
+    const page = await openApp(await company.createEmployee())
+    const postRow = page.getByRole('button', { name: TALK.title })
+
+    await postRow.click()
+    await page.getByRole('button', { name: 'I have read this' }).click()
+    await page.getByRole('button', { name: 'Back' }).click()
+
+    await expect(page.getByRole('button', { name: 'Clock In' })).toBeVisible()
+    await expect(postRow).toBeHidden()
 })
 
 test('a signature made offline arrives once after a restart', async ({

@@ -32,7 +32,7 @@ export async function submitReportThroughApi(
     })
 }
 
-/** Returns a base64 JPEG of noise, near the 500 KB and 1,600 px limits of the app's photos. */
+/** Returns a base64 JPEG at the app's photo dimensions; noise compresses worse than a real scene. */
 function drawNoisePhoto(isPortrait: boolean): string {
     const [width, height] = isPortrait ? [1200, 1600] : [1600, 1200]
     const noiseSize = 128

@@ -5,6 +5,7 @@ from rest_framework import serializers
 from shiftpin.companies.fields import CompanyRelatedField
 from shiftpin.core.serializers import BaseModelSerializer
 from shiftpin.documents.models import SiteDocument
+from shiftpin.media.deletion import delete_unused_file
 from shiftpin.media.fields import OwnMediaField
 from shiftpin.media.sharing import share_with_company
 from shiftpin.sites.models import Site
@@ -31,6 +32,12 @@ class SiteDocumentSerializer(BaseModelSerializer[SiteDocument]):
             "size_bytes",
             "created_at",
         )
+
+    def update(self, instance: SiteDocument, validated_data: dict[str, Any]) -> SiteDocument:
+        previous_file = instance.file
+        document = super().update(instance, validated_data)
+        delete_unused_file(previous_file)
+        return document
 
     def save(self, **kwargs: Any) -> SiteDocument:
         document = super().save(**kwargs)

@@ -6,6 +6,7 @@ from django.utils.translation import gettext, gettext_lazy
 from shiftpin.companies.models import User
 from shiftpin.core.errors import ConflictError
 from shiftpin.core.transactions import write_transaction
+from shiftpin.media.deletion import delete_unused_file
 from shiftpin.media.models import MediaFile
 from shiftpin.media.sharing import share_with_company
 from shiftpin.notifications.outbox import NotificationDraft, create_notifications
@@ -14,12 +15,15 @@ from shiftpin.posts.models import Post, PostAttachment, PostKind
 
 
 def replace_attachments(post: Post, attachments: Sequence[MediaFile]) -> None:
+    removed_files = set(post.attachments) - set(attachments)
     post.attachment_links.all().delete()
     PostAttachment.objects.bulk_create(
         PostAttachment(post=post, file=attachment, position=position)
         for position, attachment in enumerate(attachments)
     )
     share_with_company(attachments)
+    for removed_file in removed_files:
+        delete_unused_file(removed_file)
 
 
 def notify_readers(post: Post, readers: Iterable[User], *, kind: str) -> int:

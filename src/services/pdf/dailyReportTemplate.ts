@@ -1,5 +1,6 @@
 import type { DailyReport } from '../../api/generated'
 import { i18n } from '../../i18n/i18n'
+import { joinDetails } from '../../utils/details'
 import { html, type Html } from './html'
 import {
     getImageDataUri,
@@ -11,7 +12,7 @@ import {
     type PdfContext,
 } from './layout'
 
-const PHOTOS_PER_ROW = 2
+const PHOTOS_PER_ROW = 3
 
 /** The fields that exist before a report reaches the server. */
 export type DailyReportContent = Pick<
@@ -61,6 +62,13 @@ function renderSignature(
     report: DailyReportContent,
     context: PdfContext,
 ): Html {
+    // The block can fall on a page of its own, so it also identifies the report.
+    const signer = joinDetails(report.author_name, report.subcontractor_company)
+    const subject = joinDetails(
+        i18n.t('reports.reportTitle'),
+        report.site_name,
+        context.formatDate(report.date),
+    )
     const signedAt = i18n.t('reports.signedAt', {
         time: context.formatInstant(report.signed_at),
     })
@@ -71,8 +79,8 @@ function renderSignature(
             src="${getImageDataUri(context, report.signature_id)}"
             alt=""
         />
-        <strong>${report.author_name}</strong>
-        ${renderCaption(signedAt)}
+        <strong>${signer}</strong>
+        ${renderCaption(signedAt)} ${renderCaption(subject)}
     </div>`
 }
 

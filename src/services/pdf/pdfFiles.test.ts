@@ -47,7 +47,8 @@ describe('daily report PDF', () => {
             'Northside Builders Daily report Brightline Electrical ' +
                 'Site Harbour Tower Date Dec 7, 2026 Reported by Elena Petrova Headcount 4 ' +
                 'Notes Pulled the lighting circuits. Photos Photo 1 ' +
-                'Signature Elena Petrova Signed Dec 7, 2026, 3:30 PM',
+                'Signature Elena Petrova · Brightline Electrical Signed Dec 7, 2026, 3:30 PM ' +
+                'Daily report · Harbour Tower · Dec 7, 2026',
         )
     })
 

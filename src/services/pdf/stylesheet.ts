@@ -93,17 +93,19 @@ export const STYLESHEET = html`<style>
     }
     .photo-row {
         display: flex;
-        justify-content: space-between;
         margin-bottom: 3mm;
     }
     figure {
-        width: 49%;
+        width: 32%;
         margin: 0;
+    }
+    figure + figure {
+        margin-left: 2%;
     }
     figure img {
         display: block;
         width: 100%;
-        height: 56mm;
+        height: 43.7mm;
         margin-bottom: 1mm;
         object-fit: contain;
         background: #f1f3fb;
@@ -111,7 +113,8 @@ export const STYLESHEET = html`<style>
     .signature {
         display: block;
         width: 75mm;
-        height: 24mm;
+        height: 26mm;
+        padding-bottom: 1mm;
         margin-bottom: 1mm;
         object-fit: contain;
         object-position: left bottom;

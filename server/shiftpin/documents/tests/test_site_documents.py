@@ -67,6 +67,23 @@ def test_removed_document_cannot_be_downloaded(admin_client, employee_client, si
     assert employee_client.get(f"/media/{document.file_id}").status_code == 404
 
 
+def test_replaced_file_cannot_be_downloaded(admin, admin_client, employee_client, site):
+    document = SiteDocumentFactory(site=site)
+    new_file = PdfFileFactory(uploader=admin)
+
+    admin_client.patch(f"/site-documents/{document.id}", {"file_id": new_file.id})
+
+    assert employee_client.get(f"/media/{document.file_id}").status_code == 404
+
+
+def test_renamed_document_keeps_its_file(admin_client, employee_client, site):
+    document = SiteDocumentFactory(site=site)
+
+    admin_client.patch(f"/site-documents/{document.id}", {"title": "Evacuation plan"})
+
+    assert employee_client.get(f"/media/{document.file_id}").status_code == 200
+
+
 def test_removal_keeps_a_file_that_another_document_uses(admin_client, employee_client, site):
     document = SiteDocumentFactory(site=site)
     SiteDocumentFactory(site=site, file=document.file)

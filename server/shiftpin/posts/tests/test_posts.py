@@ -45,6 +45,15 @@ def test_revision_increases_only_on_a_change(admin_client, post, title, expected
     assert (edited_post["title"], edited_post["revision"]) == (title, expected_revision)
 
 
+def test_removed_attachment_cannot_be_downloaded(admin, admin_client, employee_client, post):
+    file = PdfFileFactory(uploader=admin)
+    replace_attachments(post, [file])
+
+    admin_client.patch(f"/posts/{post.id}", {"attachment_ids": []})
+
+    assert employee_client.get(f"/media/{file.id}").status_code == 404
+
+
 def test_another_admin_can_keep_existing_attachments(company, admin, post):
     other_admin = AdminFactory(company=company)
     files = [PdfFileFactory(uploader=admin), PdfFileFactory(uploader=other_admin)]
