@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from typing import Any
 
 from django.db.models import QuerySet
@@ -32,7 +33,7 @@ PUBLIC_FIELDS = (
 PRIVATE_FIELDS = ("email", "mobile", "employee_number", "last_synced_at")
 
 
-def can_read_private_fields(context: dict[str, Any], *, owner: User) -> bool:
+def can_read_private_fields(context: Mapping[str, Any], *, owner: User) -> bool:
     caller = get_request_user(context["request"])
     return caller.is_admin or caller == owner
 

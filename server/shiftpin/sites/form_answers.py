@@ -44,7 +44,7 @@ class FormAnswerSerializer(serializers.Serializer[FormAnswer]):
 
 
 def parse_text(value: object) -> str:
-    return serializers.CharField(max_length=MAX_TEXT_ANSWER_LENGTH).run_validation(value)
+    return str(serializers.CharField(max_length=MAX_TEXT_ANSWER_LENGTH).run_validation(value))
 
 
 def parse_number(value: object) -> float:
@@ -103,7 +103,7 @@ def validate_form_answers(
     """
     fields: list[FormField] = form_version.fields
     unknown_keys = answers.keys() - {field["key"] for field in fields}
-    errors: dict[str, object] = {
+    errors: dict[str, Any] = {
         key: [_("This question is not on the form.")] for key in sorted(unknown_keys)
     }
     labelled_answers = []

@@ -71,6 +71,9 @@ export default function CompanyScreen() {
                             saveSetting({ late_grace_min })
                         }
                     />
+                </ListCard>
+                <SectionHeader title={t('company.reminders')} />
+                <ListCard>
                     <SwitchRow
                         label={t('company.alwaysSendReminders')}
                         description={t('company.alwaysSendRemindersHelp')}

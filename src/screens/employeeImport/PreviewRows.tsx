@@ -5,6 +5,7 @@ import { IconAvatar } from '../../components/IconAvatar'
 import { ListRow } from '../../components/ListRow'
 import { StatusChip } from '../../components/StatusChip'
 import { UserAvatar } from '../../components/UserAvatar'
+import { joinDetails } from '../../utils/details'
 
 interface InvalidRowProps {
     readonly error: ImportRowError
@@ -18,14 +19,14 @@ export function InvalidRow({
     error: { row_number, attr, detail },
 }: InvalidRowProps) {
     const { t } = useTranslation()
-    const titleParts = [
+    const title = joinDetails(
         t('employees.import.row', { row_number }),
         attr && t(`employees.fields.${attr}`),
-    ]
+    )
 
     return (
         <ListRow
-            title={titleParts.filter(Boolean).join(' · ')}
+            title={title}
             description={detail}
             leading={<IconAvatar icon="alert-outline" tone="error" />}
         />

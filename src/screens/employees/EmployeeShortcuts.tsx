@@ -5,6 +5,7 @@ import { useListLicencesQuery, type Licence } from '../../api/generated'
 import { ListCard } from '../../components/Card'
 import { IconAvatar } from '../../components/IconAvatar'
 import { ListRow } from '../../components/ListRow'
+import { joinDetails } from '../../utils/details'
 
 function useLicenceCount(status: Licence['status']): number {
     return (
@@ -17,13 +18,11 @@ export function EmployeeShortcuts() {
     const { t } = useTranslation()
     const expiredCount = useLicenceCount('expired')
     const expiringCount = useLicenceCount('expiring')
-    const licenceSummary = [
+    const licenceSummary = joinDetails(
         expiredCount > 0 && t('licences.expiredCount', { count: expiredCount }),
         expiringCount > 0 &&
             t('licences.expiringCount', { count: expiringCount }),
-    ]
-        .filter(Boolean)
-        .join(' · ')
+    )
 
     return (
         <ListCard>

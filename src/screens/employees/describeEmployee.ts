@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next'
 
 import type { Employee, Profile } from '../../api/generated'
+import { joinDetails } from '../../utils/details'
 
 export type Person = Employee | Profile
 
@@ -8,12 +9,10 @@ export type Person = Employee | Profile
 export function describeEmployee(person: Person, t: TFunction): string {
     const { role, is_subcontractor, subcontractor_company, employee_number } =
         person
-    return [
+    return joinDetails(
         (role === 'admin' || !is_subcontractor) && t(`employees.roles.${role}`),
         is_subcontractor && t('employees.fields.is_subcontractor'),
         is_subcontractor && subcontractor_company,
         employee_number,
-    ]
-        .filter(Boolean)
-        .join(' · ')
+    )
 }

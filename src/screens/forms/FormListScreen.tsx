@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow'
 import { Screen } from '../../components/Screen'
 import { useOfflineQuery } from '../../hooks/useOfflineQuery'
 import { formsQuery, sitesQuery } from '../../store/offline/clocking'
+import { joinDetails } from '../../utils/details'
 
 export default function FormListScreen() {
     const { t } = useTranslation()
@@ -20,7 +21,10 @@ export default function FormListScreen() {
             .filter((site) => site.active && site.form_id === id)
             .map((site) => site.name)
         const questionCount = t('forms.questionCount', { count: fields.length })
-        return `${questionCount} · ${siteNames.join(', ') || t('forms.noSites')}`
+        return joinDetails(
+            questionCount,
+            siteNames.join(', ') || t('forms.noSites'),
+        )
     }
 
     return (

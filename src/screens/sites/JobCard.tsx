@@ -41,7 +41,7 @@ export function JobCard({ job }: JobCardProps) {
                 }
             />
             {job.active && (
-                <TaskList>
+                <>
                     {tasks.map((task) => (
                         <RenamableRow
                             key={task.id}
@@ -64,7 +64,7 @@ export function JobCard({ job }: JobCardProps) {
                     >
                         {t('sites.tasks.add')}
                     </AddTaskButton>
-                </TaskList>
+                </>
             )}
             {sheet.isOpen && (
                 <NameSheet
@@ -82,11 +82,8 @@ export function JobCard({ job }: JobCardProps) {
     )
 }
 
-// Aligns the tasks with the job's name, past its avatar.
-const TaskList = styled.View`
-    padding-left: 52px;
-`
-
+// The margin aligns the label with the task names.
 const AddTaskButton = styled(Button)`
     align-self: flex-start;
+    margin-left: 30px;
 `

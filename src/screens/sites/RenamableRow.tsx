@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { styled } from 'styled-components/native'
 
 import type { Job, JobTask } from '../../api/generated'
 import { ArchiveButton } from '../../components/ArchiveButton'
@@ -27,7 +28,13 @@ export function RenamableRow({ kind, record, onChange }: RenamableRowProps) {
             <ListRow
                 title={record.name}
                 leading={
-                    kind === 'jobs' && <IconAvatar icon="briefcase-outline" />
+                    kind === 'jobs' ? (
+                        <IconAvatar icon="briefcase-outline" />
+                    ) : (
+                        <TaskIconFrame>
+                            <Icon source="subdirectory-arrow-right" size={20} />
+                        </TaskIconFrame>
+                    )
                 }
                 trailing={
                     record.active ? (
@@ -62,3 +69,9 @@ export function RenamableRow({ kind, record, onChange }: RenamableRowProps) {
         </>
     )
 }
+
+// As wide as a job's avatar, so that all names align.
+const TaskIconFrame = styled.View`
+    align-items: flex-end;
+    width: 40px;
+`

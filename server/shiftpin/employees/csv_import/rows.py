@@ -9,6 +9,7 @@ from shiftpin.accounts.fields import LowercaseEmailField, MobileField
 from shiftpin.companies.models import Role, User
 from shiftpin.core.serializers import BaseModelSerializer
 from shiftpin.core.text import normalize_text
+from shiftpin.employees.csv_import.cells import build_row_data, find_cell_error
 from shiftpin.employees.csv_import.reader import TableRow
 
 IMPORT_FIELDS = (
@@ -72,23 +73,24 @@ class RowSerializer(BaseModelSerializer[User]):
         return attrs
 
 
-def build_row_data(cell_by_column: dict[str, str]) -> dict[str, str]:
-    """Collapse whitespace, and join separate name columns into `name`."""
-    data = {column: " ".join(cell.split()) for column, cell in cell_by_column.items()}
-    name = data.get("name") or data.get("first_name", "")
-    last_name = data.get("last_name", "")
-    # Beside a surname column, "Name" can hold either the given name or the full name.
-    if f" {last_name} " not in f" {name} ".replace(",", " ") or name == last_name:
-        name = f"{name} {last_name}".strip()
-    return {**data, "name": name} if name else data
+def validate_cells(data: dict[str, str]) -> None:
+    errors = {
+        column: [message]
+        for column, cell in data.items()
+        if (message := find_cell_error(column=column, cell=cell))
+    }
+    if errors:
+        raise serializers.ValidationError(errors)
 
 
 def validate_row(row: TableRow, *, serializer: RowSerializer) -> EmployeeRow:
     if row.has_extra_cells:
         detail = _("This row has more cells than there are headings.")
         return EmployeeRow(row.row_number, errors=[RowError(row.row_number, None, detail)])
+    data = build_row_data(row.cell_by_column)
     try:
-        values = serializer.run_validation(build_row_data(row.cell_by_column))
+        validate_cells(data)
+        values = serializer.run_validation(data)
     except serializers.ValidationError as error:
         errors = [
             RowError(row.row_number, attr, str(details[0]))

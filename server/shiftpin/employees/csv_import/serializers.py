@@ -13,7 +13,7 @@ class EmployeeImportSerializer(serializers.Serializer[None]):
     file = serializers.FileField()
     dry_run = serializers.BooleanField(default=False)
 
-    def validate_file(self, file: UploadedFile) -> UploadedFile:
+    def validate_file(self, file: "UploadedFile[bytes]") -> "UploadedFile[bytes]":
         limit_bytes = settings.UPLOAD_SIZE_LIMITS["/employees/import"]
         if len(file) > limit_bytes:
             raise PayloadTooLargeError(limit_bytes=limit_bytes)

@@ -13,6 +13,7 @@ from shiftpin.employees.tests.imports import import_file, preview_file
 CONTENT_BY_FORMAT = {
     "bom_and_crlf": "\ufeffname,email,employee_number\r\nZoë Lee,zoe@example.com,007\r\n",
     "carriage_returns": "name,email,employee_number\rZoë Lee,zoe@example.com,007",
+    "decomposed_accents": "name,email,employee_number\nZoe\u0308 Lee,zoe@example.com,007",
     "semicolons": "name;email;employee_number\nZoë Lee;zoe@example.com;007",
     "tabs": "name\temail\temployee_number\nZoë Lee\tzoe@example.com\t007",
     "column_order_and_case": "EMPLOYEE NO.,E-Mail,Full Name\n007,ZOE@Example.com,Zoë Lee",
@@ -21,7 +22,7 @@ CONTENT_BY_FORMAT = {
     "title_row": "Staff, January\n\nname;email;employee_number\nZoë Lee;zoe@example.com;007",
     "separate_names": "First name,Surname,Email,Staff ID\nZoë,Lee,zoe@example.com,007",
     "full_name_and_surname": "Name,Surname,Email,Staff ID\nZoë Lee,Lee,zoe@example.com,007",
-    "spanish": "Nombre;Apellidos;Correo electrónico;Número de empleado\nZoë;Lee;zoe@example.com;007",
+    "spanish": "Nombre;Apellidos;Correo;Número de empleado\nZoë;Lee;zoe@example.com;007",
 }
 CONTENT_BY_ERROR_CODE = {
     "empty": "",
@@ -62,6 +63,33 @@ def test_mobile_is_read_in_the_company_country(admin_client, mobile):
     import_file(admin_client, f"name,email,mobile\nZoe,zoe@example.com,{mobile}")
 
     assert str(User.objects.get(email="zoe@example.com").mobile) == "+447700900123"
+
+
+@pytest.mark.parametrize("number", ["4.1001E+04", "41001.0", "41,001", "41 001", "#N/A", "#REF!"])
+def test_employee_number_corrupted_by_a_spreadsheet_is_reported(admin_client, number):
+    result = preview_file(admin_client, f"name;email;staff id\nZoe;zoe@example.com;{number}")
+
+    assert number in result["errors"][0]["detail"]
+
+
+@pytest.mark.parametrize("number", ["#41", "1E204", "2024.15", "NB-001"])
+def test_employee_number_with_punctuation_is_kept(admin_client, number):
+    import_file(admin_client, f"name;email;staff id\nZoe;zoe@example.com;{number}")
+
+    assert User.objects.get(email="zoe@example.com").employee_number == number
+
+
+def test_placeholder_is_blank_except_in_a_name(admin_client):
+    import_file(admin_client, "name,email,subcontractor company\nNan,nan@example.com,N/A")
+
+    user = User.objects.get(email="nan@example.com")
+    assert (user.name, user.is_subcontractor) == ("Nan", False)
+
+
+def test_surname_alone_is_not_a_name(admin_client):
+    result = preview_file(admin_client, "first name,surname,email\n,Lee,zoe@example.com")
+
+    assert result["errors"][0]["attr"] == "name"
 
 
 def test_unknown_columns_are_listed(admin_client):

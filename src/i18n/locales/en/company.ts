@@ -3,6 +3,7 @@ export const company = {
     saved: 'Setting saved',
     general: 'General',
     shifts: 'Shifts',
+    reminders: 'Reminders',
     name: 'Company name',
     rename: 'Rename company',
     timezone: 'Time zone',

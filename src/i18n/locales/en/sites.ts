@@ -12,8 +12,7 @@ export const sites = {
     },
     name: 'Site name',
     coordinates: 'Coordinates',
-    coordinatesHelp:
-        'Tap the map, or type or paste coordinates, like 51.5033, -0.0195.',
+    coordinatesHelp: 'Tap the map, or type or paste coordinates.',
     invalidCoordinates:
         'Tap the map, or enter a latitude and longitude, like 51.5033, -0.0195.',
     useMyLocation: 'Use my location',

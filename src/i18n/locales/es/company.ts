@@ -5,6 +5,7 @@ export const company: Translations['company'] = {
     saved: 'Ajuste guardado',
     general: 'General',
     shifts: 'Turnos',
+    reminders: 'Recordatorios',
     name: 'Nombre de la empresa',
     rename: 'Cambiar el nombre',
     timezone: 'Zona horaria',

@@ -14,8 +14,7 @@ export const sites: Translations['sites'] = {
     },
     name: 'Nombre del sitio',
     coordinates: 'Coordenadas',
-    coordinatesHelp:
-        'Toca el mapa, o escribe o pega coordenadas, como 40.4168, -3.7038.',
+    coordinatesHelp: 'Toca el mapa, o escribe o pega coordenadas.',
     invalidCoordinates:
         'Toca el mapa o escribe una latitud y una longitud, como 40.4168, -3.7038.',
     useMyLocation: 'Usar mi ubicación',
