@@ -51,7 +51,7 @@ class LeaveRequest(CompanyModel):
             ),
         )
         indexes = (
-            models.Index(fields=["company", "start_date"]),
+            models.Index(fields=["company", "end_date"]),
             models.Index(fields=["company", "status", "end_date"]),
             models.Index(fields=["user", "end_date"]),
         )

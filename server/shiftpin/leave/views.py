@@ -41,7 +41,7 @@ class LeaveRequestViewSet(
     serializer_class = LeaveRequestSerializer
     filterset_class = LeaveRequestFilterSet
     owner_field = "user"
-    ordering = ("-start_date",)
+    ordering = ("-end_date",)
 
     def perform_create(self, serializer: BaseSerializer[Any]) -> None:
         caller = get_request_user(self.request)

@@ -33,7 +33,7 @@ class ShiftViewSet(CompanyModelViewSet[Shift]):
     shift.
     """
 
-    queryset = Shift.objects.prefetch_related("user", "site", "job")
+    queryset = Shift.objects.select_related("user", "site", "job")
     serializer_class = ShiftSerializer
     permission_classes = (IsAdminOrReadOnly,)
     filterset_class = ShiftFilterSet
@@ -45,7 +45,7 @@ class ShiftViewSet(CompanyModelViewSet[Shift]):
         if getattr(self, "swagger_fake_view", False):
             return shifts
         if self.action in {"partial_update", "destroy"}:
-            return shifts.select_for_update(no_key=True)
+            return shifts.select_for_update(of=["self"], no_key=True)
         if not get_request_user(self.request).is_admin:
             return shifts.filter(status=Shift.Status.PUBLISHED)
         return shifts

@@ -48,7 +48,7 @@ def get_week_shifts(
         shifts = shifts.filter(site=site)
     if user:
         shifts = shifts.filter(user=user)
-    return shifts.prefetch_related("company", "user", "site", "job").order_by("start", "id")
+    return shifts.select_related("company", "user", "site", "job").order_by("start", "id")
 
 
 def add_local_days(instant: datetime, offset: timedelta, zone: ZoneInfo) -> datetime:
@@ -114,7 +114,9 @@ def publish_week(
     """Publish the week's drafts and return them."""
     week_shifts = get_week_shifts(company=company, start_date=start_date, site=site, user=user)
     # The row locks stop two admins from both publishing, and notifying for, one draft.
-    shifts = list(week_shifts.filter(status=Shift.Status.DRAFT).select_for_update(no_key=True))
+    shifts = list(
+        week_shifts.filter(status=Shift.Status.DRAFT).select_for_update(of=["self"], no_key=True)
+    )
     Shift.objects.filter(id__in=[shift.id for shift in shifts]).update(
         status=Shift.Status.PUBLISHED, updated_at=timezone.now()
     )

@@ -89,5 +89,5 @@ def test_query_count_is_constant(
 ):
     ShiftFactory.create_batch(shift_count, user__company=company, job=JobFactory(site=site))
 
-    with django_assert_num_queries(6):
+    with django_assert_num_queries(3):
         list_shifts(admin_client, start_date="2026-12-07", end_date="2026-12-13")

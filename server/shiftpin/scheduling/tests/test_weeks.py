@@ -1,3 +1,4 @@
+from shiftpin.companies.models import User
 from shiftpin.scheduling.models import Shift
 from shiftpin.scheduling.tests.factories import ShiftFactory
 from shiftpin.sites.tests.factories import JobFactory
@@ -122,3 +123,17 @@ def test_publish_follows_the_person_filter(admin_client, employee, other_employe
     ShiftFactory(user=other_employee, status="draft")
 
     assert publish_week(admin_client, user_id=employee.id) == {"published_count": 1}
+
+
+def test_week_of_over_1000_people_is_copied_and_published(admin_client, company, site):
+    # SQLite limits an expression to a depth of 1,000, which prefetching a foreign key exceeds.
+    users = User.objects.bulk_create(
+        User(company=company, email=f"guard{index}@example.com") for index in range(1001)
+    )
+    Shift.objects.bulk_create(
+        ShiftFactory.build(user=user, site=site, start="2026-11-30T09:00Z") for user in users
+    )
+
+    copy_week(admin_client, "2026-11-30", "2026-12-07")
+
+    assert publish_week(admin_client) == {"published_count": 1001}
