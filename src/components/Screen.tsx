@@ -23,13 +23,14 @@ interface ScreenProps {
     readonly actions?: ReactNode
     /** The main buttons, fixed at the bottom and above the keyboard. */
     readonly footer?: ReactNode
+    /** Replaces the offline notice below the header; null shows nothing. */
+    readonly banner?: ReactNode
     readonly fab?: Required<ButtonAction>
     readonly children: ReactNode
 }
 
 interface ScreenFrameProps extends ScreenProps {
     readonly navigationButton: ReactNode
-    readonly banner: ReactNode
     readonly bottomInset: number
 }
 

@@ -32,6 +32,9 @@ export function createStore(device: Device) {
             })
                 .prepend(createPersistenceMiddleware(device))
                 .concat(baseApi.middleware),
+        // The default waits for an animation frame, and a background task has none.
+        enhancers: (getDefaultEnhancers) =>
+            getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
     })
 }
 

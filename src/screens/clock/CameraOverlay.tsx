@@ -11,7 +11,7 @@ import { goBack } from '../../components/navigation/goBack'
 
 // The controls lie on a camera image, so their colours do not follow the theme.
 export const OVERLAY_COLOR = '#FFFFFF'
-const SCRIM_COLOR = 'rgba(0, 0, 0, 0.35)'
+export const SCRIM_COLOR = 'rgba(0, 0, 0, 0.55)'
 
 interface CameraOverlayProps {
     readonly title: string
@@ -73,11 +73,10 @@ const Overlay = styled(SafeAreaView)`
     position: absolute;
     width: 100%;
     height: 100%;
-    background-color: ${SCRIM_COLOR};
 `
 
 const Header = styled(Appbar.Header)`
-    background-color: transparent;
+    background-color: ${SCRIM_COLOR};
 `
 
 const Status = styled.View`

@@ -8,6 +8,7 @@ import { useDevice } from '../../context/DeviceProvider'
 import type { CameraHandle } from '../../device/camera'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import type { ClockCapture, ClockEventFields } from '../../services/clocking'
+import { OpenTasksPrompt } from '../tasks/OpenTasksPrompt'
 import { CameraBackground, CameraOverlay } from './CameraOverlay'
 import { LocationChip } from './LocationChip'
 import { ShutterButton } from './ShutterButton'
@@ -85,6 +86,7 @@ export function CameraStep({
                 }
                 canClose={!shutter.isRunning}
             >
+                {type === 'out' && <OpenTasksPrompt />}
                 {cameraStatus === 'failed' && (
                     <Notice
                         tone="error"

@@ -104,6 +104,7 @@ export function ConfirmationStep({
 
     return (
         <Screen
+            banner={null}
             title={t(`home.${fields.type}.title`)}
             footer={
                 <Column>
@@ -119,7 +120,8 @@ export function ConfirmationStep({
                     <PhotoFrame>
                         <Photo
                             source={{ uri: capture.image.uri }}
-                            alt={t('home.confirmation.photo')}
+                            accessible
+                            accessibilityLabel={t('home.confirmation.photo')}
                         />
                         <Badge>
                             <IconAvatar

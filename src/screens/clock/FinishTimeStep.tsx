@@ -78,6 +78,7 @@ export function FinishTimeStep({
 
     return (
         <Screen
+            banner={null}
             title={t('home.finishTime.title')}
             footer={
                 <>

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native-paper'
 import { styled } from 'styled-components/native'
 
 import { lightColors } from '../../theme/colors'
-import { OVERLAY_COLOR } from './CameraOverlay'
+import { OVERLAY_COLOR, SCRIM_COLOR } from './CameraOverlay'
 
 const SHUTTER_SIZE = 84
 
@@ -46,6 +46,7 @@ const Ring = styled.Pressable`
     width: ${SHUTTER_SIZE}px;
     height: ${SHUTTER_SIZE}px;
     padding: 4px;
+    background-color: ${SCRIM_COLOR};
     border: 4px solid ${OVERLAY_COLOR};
     border-radius: ${SHUTTER_SIZE / 2}px;
 `

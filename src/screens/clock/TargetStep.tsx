@@ -19,6 +19,7 @@ import { listSelectableShifts } from '../../services/clockRules'
 import { useAppSelector } from '../../store/hooks'
 import { jobsQuery, myShiftsQuery } from '../../store/offline/clocking'
 import { matchesSearch } from '../../utils/text'
+import { joinDetails } from '../../utils/details'
 import {
     buildJobTarget,
     buildShiftTarget,
@@ -40,9 +41,7 @@ function ShiftRow({
     return (
         <ListRow
             title={formatTimeRange(shift.start, shift.end)}
-            description={[shift.site_name, shift.job_name]
-                .filter(Boolean)
-                .join(' · ')}
+            description={joinDetails(shift.site_name, shift.job_name)}
             leading={
                 <IconAvatar icon="calendar-clock-outline" tone="primary" />
             }

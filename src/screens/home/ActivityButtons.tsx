@@ -13,6 +13,7 @@ import {
 } from '../../services/clocking'
 import type { ClockState } from '../../store/clockState'
 import { useAppDispatch } from '../../store/hooks'
+import { ClockButton } from './ClockCardParts'
 
 interface ActivityButtonsProps {
     readonly clockState: ClockState
@@ -70,18 +71,16 @@ export function ActivityButtons({ clockState }: ActivityButtonsProps) {
 
     if (clockState.isOnBreak) {
         return (
-            <Button
-                mode="contained-tonal"
+            <ClockButton
                 icon="play-outline"
+                label={t('home.activity.endBreak')}
                 onPress={() =>
                     recordActivity(
                         { kind: 'work' },
                         t('home.activity.breakEnded'),
                     )
                 }
-            >
-                {t('home.activity.endBreak')}
-            </Button>
+            />
         )
     }
     return (

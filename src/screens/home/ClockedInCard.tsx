@@ -2,29 +2,23 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import type { Shift } from '../../api/generated'
+import { Button } from '../../components/Button'
 import { IconText } from '../../components/IconText'
 import { Column } from '../../components/layout'
 import { Notice } from '../../components/Notice'
 import { ProgressBar } from '../../components/ProgressBar'
-import { StatusChip, type StatusAppearance } from '../../components/StatusChip'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useNow } from '../../hooks/useNow'
-import { useSitePresence } from '../../hooks/useSitePresence'
 import { isClockOutMissing } from '../../services/clockRules'
 import type { ClockState } from '../../store/clockState'
 import { useAppSelector } from '../../store/hooks'
 import { jobsQuery, jobTasksQuery } from '../../store/offline/clocking'
+import { joinDetails } from '../../utils/details'
 import TrackingNotice from '../tracking/TrackingNotice'
 import { ActivityButtons } from './ActivityButtons'
 import { ClockButton, ClockCardFrame } from './ClockCardParts'
+import { ClockStatusChip } from './ClockStatusChip'
 import { RunningTimer } from './RunningTimer'
-
-const STATUS_APPEARANCES = {
-    onBreak: { tone: 'warning', icon: 'coffee-outline' },
-    inside: { tone: 'success', icon: 'map-marker-check' },
-    outside: { tone: 'warning', icon: 'map-marker-alert' },
-    clockedIn: { tone: 'primary', icon: 'clock-check-outline' },
-} satisfies Record<string, StatusAppearance>
 
 interface ClockStateProps {
     readonly clockState: ClockState
@@ -93,26 +87,19 @@ function MissingClockOutNotice({ clockState: { start } }: ClockStateProps) {
 export function ClockedInCard({ clockState }: ClockStateProps) {
     const { t } = useTranslation()
     const caption = useCaption(clockState)
-    const presence = useSitePresence()
     const job = useAppSelector(jobsQuery.selectData)?.find(
         ({ id }) => id === clockState.job_id,
     )
     const task = useAppSelector(jobTasksQuery.selectData)?.find(
         ({ id }) => id === clockState.task_id,
     )
-    const status = clockState.isOnBreak ? 'onBreak' : (presence ?? 'clockedIn')
 
     return (
         <>
             <MissingClockOutNotice clockState={clockState} />
             <ClockCardFrame
                 caption={caption}
-                statusChip={
-                    <StatusChip
-                        {...STATUS_APPEARANCES[status]}
-                        label={t(`home.status.${status}`)}
-                    />
-                }
+                statusChip={<ClockStatusChip clockState={clockState} />}
             >
                 <Column $gap="sm">
                     <RunningTimer clockState={clockState} />
@@ -121,17 +108,29 @@ export function ClockedInCard({ clockState }: ClockStateProps) {
                     )}
                     <IconText
                         icon="map-marker-outline"
-                        text={[clockState.site_name, job?.name, task?.name]
-                            .filter(Boolean)
-                            .join(' · ')}
+                        text={joinDetails(
+                            clockState.site_name,
+                            job?.name,
+                            task?.name,
+                        )}
                     />
                 </Column>
                 <ActivityButtons clockState={clockState} />
-                <ClockButton
-                    icon="logout"
-                    label={t('home.out.button')}
-                    onPress={openClockFlow}
-                />
+                {clockState.isOnBreak ? (
+                    <Button
+                        mode="contained-tonal"
+                        icon="logout"
+                        onPress={openClockFlow}
+                    >
+                        {t('home.out.button')}
+                    </Button>
+                ) : (
+                    <ClockButton
+                        icon="logout"
+                        label={t('home.out.button')}
+                        onPress={openClockFlow}
+                    />
+                )}
                 <TrackingNotice />
             </ClockCardFrame>
         </>

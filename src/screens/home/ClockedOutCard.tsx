@@ -17,6 +17,7 @@ import { useAppSelector } from '../../store/hooks'
 import { selectMergedTimeEntries } from '../../store/mergedTimeEntries'
 import { myShiftsQuery } from '../../store/offline/clocking'
 import { countDaysBetween, toLocalDate } from '../../utils/dates'
+import { joinDetails } from '../../utils/details'
 import { ClockButton, ClockCardFrame } from './ClockCardParts'
 
 function useShiftCaption(shift: Shift | undefined, now: number): string {
@@ -79,9 +80,7 @@ export function ClockedOutCard() {
                 {shift ? (
                     <IconText
                         icon="map-marker-outline"
-                        text={[shift.site_name, shift.job_name]
-                            .filter(Boolean)
-                            .join(' · ')}
+                        text={joinDetails(shift.site_name, shift.job_name)}
                     />
                 ) : (
                     <IconText

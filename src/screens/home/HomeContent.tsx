@@ -10,6 +10,8 @@ import { selectClockState } from '../../store/clockState'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { myShiftsQuery, myTimeEntriesQuery } from '../../store/offline/clocking'
 import { OFFLINE_QUERIES } from '../../store/offline/offlineQueries'
+import { DueTodaySection } from '../tasks/DueTodaySection'
+import { HomeTotalsCard } from '../timesheet/HomeTotalsCard'
 import { ClockedInCard } from './ClockedInCard'
 import { ClockedOutCard } from './ClockedOutCard'
 
@@ -35,6 +37,9 @@ function ClockCard() {
 export function HomeContent() {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
+    const isClockedIn = useAppSelector(
+        (state) => selectClockState(state) !== null,
+    )
 
     const refreshData = () => {
         void dispatch(flushSyncQueue())
@@ -46,6 +51,9 @@ export function HomeContent() {
     return (
         <ScrollContent onRefresh={refreshData}>
             <ClockCard />
+            {!isClockedIn && <HomeTotalsCard />}
+            <DueTodaySection />
+            {isClockedIn && <HomeTotalsCard />}
             <ButtonRow>
                 <Button
                     compact

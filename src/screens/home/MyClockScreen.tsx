@@ -10,8 +10,11 @@ export default function MyClockScreen() {
     const { t } = useTranslation()
 
     return (
-        <Screen title={t('navigation.myClock')} actions={<SyncStatusButton />}>
-            <SyncBanner />
+        <Screen
+            title={t('navigation.myClock')}
+            actions={<SyncStatusButton />}
+            banner={<SyncBanner />}
+        >
             <HomeContent />
         </Screen>
     )

@@ -4,7 +4,7 @@ import { styled } from 'styled-components/native'
 import appIcon from '../../../assets/icon.png'
 
 export function AppLogo() {
-    return <Logo source={appIcon} alt="" />
+    return <Logo source={appIcon} accessibilityLabel="" />
 }
 
 const Logo = styled(Image)`

@@ -7,6 +7,8 @@ import { z } from 'zod'
 
 import { hasErrorStatus } from '../../api/errors'
 import { Button } from '../../components/Button'
+import { emailSchema } from '../../components/form/accountSchemas'
+import { EMAIL_INPUT_PROPS } from '../../components/form/keyboards'
 import { SubmitButton } from '../../components/form/SubmitButton'
 import { PasswordField, TextField } from '../../components/form/TextField'
 import { useFormSubmission } from '../../components/form/useFormSubmission'
@@ -21,7 +23,7 @@ import { AppLogo } from './AppLogo'
 import { ExpiredSessionNotice } from './ExpiredSessionNotice'
 
 const signInSchema = z.object({
-    email: z.string().trim().pipe(z.email()),
+    email: emailSchema,
     password: z.string().min(1),
 })
 
@@ -58,10 +60,9 @@ export default function SignInScreen() {
                     control={form.control}
                     name="email"
                     label={t('signIn.email')}
-                    inputMode="email"
+                    {...EMAIL_INPUT_PROPS}
                     autoComplete="email"
-                    autoCapitalize="none"
-                    autoCorrect={false}
+
                     returnKeyType="next"
                     submitBehavior="submit"
                     onSubmitEditing={() => form.setFocus('password')}

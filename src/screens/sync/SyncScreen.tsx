@@ -82,6 +82,7 @@ export default function SyncScreen() {
 
     return (
         <Screen
+            banner={null}
             title={t('sync.title')}
             actions={
                 hasItems && (

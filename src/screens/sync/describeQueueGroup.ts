@@ -2,6 +2,7 @@ import type { Formatters } from '../../i18n/formatters'
 import { i18n } from '../../i18n/i18n'
 import { describeQueueItem } from '../../store/syncQueue/queueItem'
 import type { QueueItemGroup } from '../../store/syncQueue/selectors'
+import { joinDetails } from '../../utils/details'
 
 export function describeQueueGroup(
     { firstItem, ids }: QueueItemGroup,
@@ -23,6 +24,6 @@ export function describeQueueGroup(
             ids.length > 1
                 ? i18n.t('sync.items.locations', { count: ids.length })
                 : title,
-        description: details.filter(Boolean).join(' · '),
+        description: joinDetails(...details),
     }
 }

@@ -15,7 +15,7 @@ export const sync = {
         failed_other: '{{count}} items were not accepted',
     },
     banner: {
-        offline: 'No signal. Showing what is saved on this phone.',
+        offline: 'No signal. Showing saved information.',
         offlineItems_one: 'No signal. {{count}} item saved on this phone.',
         offlineItems_other: 'No signal. {{count}} items saved on this phone.',
     },
