@@ -23,7 +23,7 @@ def django_db_modify_db_settings(django_db_modify_db_settings_parallel_suffix, t
 
 @pytest.fixture(autouse=True)
 def _override_settings(settings, tmp_path):
-    settings.PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+    settings.PASSWORD_HASHERS = ["shiftpin.companies.tests.hashers.FastArgon2PasswordHasher"]
     settings.MEDIA_ROOT = tmp_path / "media"
     settings.MESSAGE_LOG_PATH = tmp_path / "messages.jsonl"
     settings.CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}

@@ -6480,8 +6480,9 @@ components:
           maxItems: 200
         reminder_time:
           type: string
-          format: time
+          format: time-local
           nullable: true
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         repeat_weekdays:
           type: array
           items:
@@ -6524,8 +6525,9 @@ components:
           maxItems: 200
         reminder_time:
           type: string
-          format: time
+          format: time-local
           nullable: true
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         repeat_weekdays:
           type: array
           items:
@@ -7077,11 +7079,13 @@ components:
           maxItems: 62
         start_time:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         end_time:
           type: string
-          format: time
+          format: time-local
           description: On the next day unless it is after start_time.
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         site_id:
           type: string
           format: uuid
@@ -7466,8 +7470,9 @@ components:
           maxItems: 200
         reminder_time:
           type: string
-          format: time
+          format: time-local
           nullable: true
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         repeat_weekdays:
           type: array
           items:
@@ -7535,8 +7540,9 @@ components:
           maxItems: 200
         reminder_time:
           type: string
-          format: time
+          format: time-local
           nullable: true
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         repeat_weekdays:
           type: array
           items:
@@ -7707,8 +7713,9 @@ components:
           type: string
         reminder_time:
           type: string
-          format: time
+          format: time-local
           nullable: true
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         repeat_weekdays:
           type: array
           items:
@@ -7826,8 +7833,9 @@ components:
           maxItems: 200
         reminder_time:
           type: string
-          format: time
+          format: time-local
           nullable: true
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         repeat_weekdays:
           type: array
           items:
@@ -7860,8 +7868,9 @@ components:
           maxItems: 200
         reminder_time:
           type: string
-          format: time
+          format: time-local
           nullable: true
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         repeat_weekdays:
           type: array
           items:

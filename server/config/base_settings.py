@@ -110,6 +110,7 @@ SPECTACULAR_SETTINGS = {
         "drf_spectacular.hooks.postprocess_schema_enum_id_removal",
         "shiftpin.core.openapi.require_response_fields",
         "shiftpin.core.openapi.remove_access_markers",
+        "shiftpin.core.openapi.describe_local_times",
         "shiftpin.core.openapi.add_error_responses",
     ],
 }

@@ -2,11 +2,15 @@
 
 from pathlib import Path
 
+from django.core.exceptions import ImproperlyConfigured
+
 from config.base_settings import *
 from config.base_settings import env
 from config.storage import build_database_settings, build_storage_settings
 
 SECRET_KEY = env.str("SECRET_KEY")
+if not SECRET_KEY:
+    raise ImproperlyConfigured("The SECRET_KEY environment variable must not be empty")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 
 DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY"))

@@ -84,14 +84,17 @@ class Cluster:
         return self
 
     def __exit__(self, *exception_info: object) -> None:
+        self.kill_processes()
+
+    def kill_processes(self) -> None:
         for process in self.processes:
             process.kill()
             process.wait()
 
-    def start_process(self, *python_arguments: str) -> subprocess.Popen[bytes]:
+    def start_process(self, *command: str) -> subprocess.Popen[bytes]:
         with self.log_path.open("ab") as log_file:
             process = subprocess.Popen(
-                [sys.executable, *python_arguments],
+                command,
                 cwd=SERVER_DIRECTORY,
                 env=self.environment,
                 stdout=log_file,
@@ -103,6 +106,7 @@ class Cluster:
     def start_web(self, *, port: int | None = None) -> WebServer:
         web_port = port or find_free_port()
         process = self.start_process(
+            sys.executable,
             "-m",
             "uvicorn",
             "config.asgi:application",
@@ -115,7 +119,7 @@ class Cluster:
         return WebServer(process, web_port)
 
     def start_worker(self) -> subprocess.Popen[bytes]:
-        return self.start_process("manage.py", "run_worker")
+        return self.start_process(sys.executable, "manage.py", "run_worker")
 
     def read_log(self) -> str:
         return self.log_path.read_text()

@@ -10,6 +10,7 @@ Schema = dict[str, Any]
 
 CRUD_ACTIONS = {"list", "retrieve", "create", "update", "partial_update", "destroy"}
 VERB_BY_METHOD = {"GET": "get", "POST": "create", "PATCH": "update", "DELETE": "delete"}
+LOCAL_TIME_PATTERN = r"^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$"
 
 ERROR_RESPONSE_SCHEMA = {
     "type": "object",
@@ -98,6 +99,14 @@ def remove_access_markers(result: Schema, **kwargs: object) -> Schema:
     for item in iterate_objects(result["components"]["schemas"]):
         item.pop("readOnly", None)
         item.pop("writeOnly", None)
+    return result
+
+
+def describe_local_times(result: Schema, **kwargs: object) -> Schema:
+    """Replace the `time` format, which requires an offset that a wall-clock time does not have."""
+    for item in iterate_objects(result["components"]["schemas"]):
+        if item.get("format") == "time":
+            item.update(format="time-local", pattern=LOCAL_TIME_PATTERN)
     return result
 
 

@@ -3,7 +3,7 @@
 import asyncio
 import json
 import logging
-from typing import Any
+from typing import Any, TypeVar
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
@@ -18,8 +18,9 @@ from shiftpin.notifications.models import RelayedEvent
 logger = logging.getLogger(__name__)
 
 Event = dict[str, Any]
+ItemT = TypeVar("ItemT")
 
-BATCH_INTERVAL_SECONDS = 0.1
+BATCH_INTERVAL_SECONDS = 0.05
 
 
 def get_user_group(user_id: UUID) -> str:
@@ -39,6 +40,12 @@ async def send_to_groups(groups: list[str], event: Event) -> None:
         await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group, event)
 
 
+async def drain_queue(queue: asyncio.Queue[ItemT]) -> list[ItemT]:
+    """Wait for an item, and return it with all that are queued behind it."""
+    first_item = await queue.get()
+    return [first_item, *(queue.get_nowait() for _ in range(queue.qsize()))]
+
+
 class EventPublisher:
     """Sends the web process's events from its event loop, so that no request waits for Redis.
 
@@ -53,8 +60,7 @@ class EventPublisher:
     async def publish_forever(self) -> None:
         self.loop = asyncio.get_running_loop()
         while True:
-            batch = [await self.queue.get()]
-            batch.extend(self.queue.get_nowait() for _ in range(self.queue.qsize()))
+            batch = await drain_queue(self.queue)
             try:
                 for group, event_json in dict.fromkeys(batch):
                     await send_to_groups([group], json.loads(event_json))

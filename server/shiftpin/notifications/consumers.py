@@ -16,6 +16,7 @@ from shiftpin.notifications.broadcast import (
     get_company_group,
     get_user_group,
 )
+from shiftpin.notifications.change_batcher import ChangeBatcher
 from shiftpin.notifications.outbox import (
     acknowledge_notification,
     build_push_data,
@@ -54,14 +55,23 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         self.joined_groups: set[str] = set()
         self.timeout_task: asyncio.Task[None] | None = None
         self.is_closed = False
+        self.change_batcher = ChangeBatcher()
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        # Not in disconnect(), which Channels skips when the channel layer raises.
+        batch_task = asyncio.create_task(self.send_change_batches())
+        try:
+            await super().__call__(scope, receive, send)
+        finally:
+            batch_task.cancel()
+            if self.timeout_task:
+                self.timeout_task.cancel()
 
     async def connect(self) -> None:
         await self.accept()
         self.restart_timeout(AUTHENTICATION_TIMEOUT_SECONDS)
 
     async def disconnect(self, code: int) -> None:
-        if self.timeout_task:
-            self.timeout_task.cancel()
         await self.set_groups(set())
 
     async def close(self, code: int | bool | None = None, reason: str | None = None) -> None:
@@ -123,7 +133,11 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
             await self.set_groups(get_groups(self.user))
 
     async def send_resource_change(self, event: Event) -> None:
-        await self.send_json({"type": "resources_changed", "resources": event["resources"]})
+        self.change_batcher.add_change(event["resources"])
+
+    async def send_change_batches(self) -> None:
+        async for resources in self.change_batcher.iterate_batches():
+            await self.send_json({"type": "resources_changed", "resources": resources})
 
     async def send_notification(self, event: Event) -> None:
         await self.send_json({"type": "notification", **event["notification"]})

@@ -1,0 +1,17 @@
+import pytest
+
+from tests.routes.operations import OPERATIONS, PRIVATE_OPERATIONS
+
+
+def test_only_health_sign_in_and_password_reset_are_public():
+    assert {operation.path for operation in OPERATIONS if operation.is_public} == {
+        "/health",
+        "/auth/login",
+        "/auth/password-reset",
+        "/auth/password-reset/confirm",
+    }
+
+
+@pytest.mark.parametrize("operation", PRIVATE_OPERATIONS, ids=str)
+def test_anonymous_caller_gets_401(anonymous_client, operation):
+    assert operation.send_request(anonymous_client).status_code == 401
