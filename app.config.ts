@@ -14,6 +14,7 @@ const NOTIFICATION_ICON = './assets/notification-icon.png'
 const {
     API_BASE_URL = 'http://127.0.0.1:8000',
     APPLICATION_ID = 'org.shiftpin.app',
+    BUILD_NUMBER = '1',
     GOOGLE_MAPS_ANDROID_API_KEY,
     GOOGLE_MAPS_IOS_API_KEY,
 } = process.env
@@ -43,6 +44,7 @@ const config: ExpoConfig = {
     extra: buildSettings,
     android: {
         package: APPLICATION_ID,
+        versionCode: Number(BUILD_NUMBER),
         adaptiveIcon: {
             ...ADAPTIVE_ICON,
             monochromeImage: ADAPTIVE_ICON.foregroundImage,
@@ -59,6 +61,7 @@ const config: ExpoConfig = {
     },
     ios: {
         bundleIdentifier: APPLICATION_ID,
+        buildNumber: BUILD_NUMBER,
         config: { usesNonExemptEncryption: false },
         infoPlist: {
             NSAppTransportSecurity: {

@@ -170,7 +170,7 @@ export async function drawSignature(page: Page): Promise<void> {
     await pad.hover({ position: { x: 30, y: 90 } })
     await page.mouse.down()
     for (const [index, y] of [30, 100, 50, 90, 60, 80, 55].entries()) {
-        await pad.hover({ position: { x: 55 + index * 25, y }, force: true })
+        await pad.hover({ position: { x: 55 + index * 25, y } })
     }
     await page.mouse.up()
 }

@@ -43,7 +43,7 @@ it('lists the pins as text in a build without a Maps key', async () => {
 it('lists the pins as text when no tiles load within 8 s', async () => {
     jest.useFakeTimers({ advanceTimers: true })
     const device = createFakeDevice()
-    device.maps.MapView = () => null
+    device.maps.MapView = jest.fn(() => null)
     await renderScreen(<SiteMap geofence={SITE} pins={[PIN]} />, { device })
 
     await act(() => jest.advanceTimersByTime(8000))

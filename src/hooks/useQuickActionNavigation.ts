@@ -1,13 +1,15 @@
-import { router } from 'expo-router'
 import { useEffect } from 'react'
 
 import { useDevice } from '../context/DeviceProvider'
+import { useOpenDeepLink } from './useOpenDeepLink'
 
 /** Call this in the signed-in layout, so that an action that launched the app waits for sign-in. */
 export function useQuickActionNavigation(): void {
     const { quickActions } = useDevice()
+    const openDeepLink = useOpenDeepLink()
+
     useEffect(
-        () => quickActions.addListener((deepLink) => router.navigate(deepLink)),
-        [quickActions],
+        () => quickActions.addListener(openDeepLink),
+        [quickActions, openDeepLink],
     )
 }

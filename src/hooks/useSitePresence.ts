@@ -7,8 +7,8 @@ import type { SitePresence } from '../utils/geofence'
 export function useSitePresence(): SitePresence | null {
     return useAppSelector((state) => {
         const { in_event_id, presence } = selectTracking(state)
-        return in_event_id === selectClockState(state)?.in_event_id
-            ? presence
-            : null
+        const clockState = selectClockState(state)
+        if (!clockState) return null
+        return clockState.in_event_id === in_event_id ? presence : null
     })
 }

@@ -30,7 +30,7 @@ it('renames the quick action after a clock-in', async () => {
     ])
 })
 
-it('removes the quick action when the session ends', () => {
+it('removes the quick action when the session ends', async () => {
     const { store, device } = await createIdleStore()
     const stopService = startClockQuickAction({ store, device })
 

@@ -21,3 +21,35 @@ jest.mock('../device/native/buildSettings', () => ({
 }))
 
 Object.assign(NativeModules, { RNCWebViewModule: {}, RNMapsAirModule: {} })
+
+const mockGetPermission = () =>
+    Promise.resolve({
+        status: 'granted',
+        granted: true,
+        android: { accuracy: 'fine' },
+        ios: { accuracy: 'full' },
+    })
+
+Object.assign(globalThis.expo.modules, {
+    // jest-expo simulates Expo Go, but the app runs as its own build.
+    ExpoGo: false,
+    ExpoNotificationChannelGroupManager: {},
+    ExpoNotificationChannelManager: {},
+    ExpoNotificationPermissionsModule: {
+        getPermissionsAsync: mockGetPermission,
+        getExactAlarmPermissionsAsync: mockGetPermission,
+    },
+    ExpoNotificationsEmitter: { getLastNotificationResponse: () => null },
+    NotificationsServerRegistrationModule: {
+        getRegistrationInfoAsync: () => Promise.resolve(null),
+    },
+    ExpoCamera: { getCameraPermissionsAsync: mockGetPermission },
+})
+
+// The package's own native mock resolves these with undefined.
+jest.mock('expo-location', () => ({
+    ...jest.requireActual<object>('expo-location'),
+    hasServicesEnabledAsync: () => Promise.resolve(true),
+    getForegroundPermissionsAsync: mockGetPermission,
+    getBackgroundPermissionsAsync: mockGetPermission,
+}))

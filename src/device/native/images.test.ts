@@ -28,7 +28,7 @@ async function resizeImage(width: number, height: number) {
         resize: jest.fn(),
         release: jest.fn(),
     }
-    asMock(ImageManipulator.manipulate).mockReturnValue(context)
+    asMock(jest.mocked(ImageManipulator.manipulate)).mockReturnValue(context)
     await nativeImages.resizeToJpeg('file:///photo.heic', {
         maxEdgePx: 960,
         quality: 0.7,

@@ -21,7 +21,9 @@ it('registers the wake-up task with an interval in minutes', () => {
 it('does not report the inactive state of iOS as the background', () => {
     const listener = jest.fn()
     nativeLifecycle.addForegroundListener(listener)
-    const emitState = asMock(getLastArgument(AppState.addEventListener, 1))
+    const emitState = asMock(
+        getLastArgument(jest.mocked(AppState.addEventListener), 1),
+    )
 
     emitState('inactive')
     emitState('active')
