@@ -9,7 +9,12 @@ from django.utils import timezone
 from dev.demo.people import get_person
 from dev.demo.portraits import draw_portrait
 from dev.demo.shifts import READY_EMPLOYEE_NAME
-from dev.demo.worked_shifts import Scenario, WorkedShift, record_worked_shift
+from dev.demo.worked_shifts import (
+    Scenario,
+    WorkedShift,
+    insert_unflagged_shifts,
+    record_worked_shift,
+)
 from shiftpin.companies.models import Company, Role, User
 from shiftpin.core.time import get_day_bounds, get_local_today
 from shiftpin.leave.models import LeaveRequest
@@ -30,9 +35,6 @@ from shiftpin.timekeeping.models import (
 )
 
 UNREVIEWED_PERIOD = timedelta(days=2)
-SAMPLE_INTERVAL = timedelta(minutes=5)
-# Reviewed entries get just enough samples to show no tracking gap, which keeps loading quick.
-SPARSE_SAMPLE_INTERVAL = timedelta(minutes=30)
 
 # None leaves the shift without an entry.
 RUNNING_SCENARIOS = (
@@ -47,7 +49,7 @@ EARLIER_SCENARIOS = (
     Scenario(sync_delay_minutes=185),
     Scenario(late_minutes=9),
     Scenario(break_minutes=105),
-    Scenario(),
+    Scenario(clocks_in_twice=True),
     Scenario(clock_in_distance_m=420),
 )
 READY_EMPLOYEE_SCENARIO = Scenario(late_minutes=7, off_site_minutes=25)
@@ -135,7 +137,9 @@ def pick_tasks(shift: Shift, random: Random) -> list[JobTask]:
 def review_entries(company: Company, *, before: datetime) -> None:
     reviewer = get_person(company, "Sam Carter")
     entries = TimeEntry.objects.filter(company=company, status=TimeEntryStatus.SUBMITTED)
-    old_entries = entries.filter(end__lt=before).select_related("site", "job", "task")
+    old_entries = entries.filter(end__lt=before, flagged=False).select_related(
+        "site", "job", "task"
+    )
     save_review(list(old_entries), action=RevisionAction.APPROVED, reviewer=reviewer)
     if long_break_entry := entries.filter(flag_values__has_key="long_break").first():
         reject_time_entry(
@@ -163,18 +167,24 @@ def load_time_entries(company: Company) -> None:
         .order_by("start")
     )
     photos_by_user = {user: store_portraits(user) for user in {shift.user for shift in shifts}}
-    for shift in shifts:
-        if scenario := scenarios_by_shift_id.get(shift.id, Scenario()):
-            is_sparse = shift.end < now - UNREVIEWED_PERIOD and scenario == Scenario()
-            work = WorkedShift(
-                shift=shift,
-                scenario=scenario,
-                tasks=pick_tasks(shift, random),
-                photos_by_type=photos_by_user[shift.user],
-                sample_interval=SPARSE_SAMPLE_INTERVAL if is_sparse else SAMPLE_INTERVAL,
-                random=random,
-            )
+    worked_shifts = [
+        WorkedShift(
+            shift=shift,
+            scenario=scenario,
+            tasks=pick_tasks(shift, random),
+            photos_by_type=photos_by_user[shift.user],
+            random=random,
+        )
+        for shift in shifts
+        if (scenario := scenarios_by_shift_id.get(shift.id, Scenario()))
+    ]
+    old_ordinary_shifts = []
+    for work in worked_shifts:
+        if work.shift.end < now - UNREVIEWED_PERIOD and work.scenario == Scenario():
+            old_ordinary_shifts.append(work)
+        else:
             record_worked_shift(work, now=now)
+    insert_unflagged_shifts(old_ordinary_shifts)
 
     review_entries(company, before=now - UNREVIEWED_PERIOD)
     Alert.objects.filter(company=company, at__lt=now - timedelta(hours=12)).update(read=True)

@@ -63,6 +63,8 @@ def resolve_references(event: ClockEvent, *, answers: Mapping[str, object]) -> N
             form_version=form_version, answers=answers, user=event.user
         )
     if event.in_event_id:
-        event.site = get_clock_in(user=event.user, in_event_id=event.in_event_id).site
+        in_event = get_clock_in(user=event.user, in_event_id=event.in_event_id)
+        # An admin may have moved the entry to another site.
+        event.site = in_event.time_entry.site if in_event.time_entry else in_event.site
     else:
         resolve_site_and_job(event)

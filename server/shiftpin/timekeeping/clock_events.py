@@ -96,7 +96,8 @@ def evaluate_clock_in(event: ClockEvent) -> None:
 
 
 def evaluate_clock_out(event: ClockEvent) -> None:
-    entry = TimeEntry.objects.filter(clock_events=event.in_event_id).first()
+    entries = TimeEntry.objects.select_related("site", "job", "task")
+    entry = entries.filter(clock_events=event.in_event_id).first()
     if entry is None:
         refuse_event(event, RefusalCode.CLOCK_IN_REFUSED)
         return

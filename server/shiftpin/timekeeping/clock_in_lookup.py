@@ -22,7 +22,7 @@ def build_refusal_error(refusal_code: str) -> ConflictError:
 
 def get_clock_in(*, user: User, in_event_id: UUID) -> ClockEvent:
     try:
-        return ClockEvent.objects.select_related("site", "time_entry").get(
+        return ClockEvent.objects.select_related("time_entry__site").get(
             id=in_event_id, user=user, type=ClockEventType.IN
         )
     except ClockEvent.DoesNotExist:

@@ -6,19 +6,27 @@ import { Icon } from '../../components/Icon'
 import { IconText } from '../../components/IconText'
 import { ListRow } from '../../components/ListRow'
 import { PhotoThumbnail } from '../../components/PhotoGrid'
+import { useCompany } from '../../hooks/useCompany'
 import { useFormatters } from '../../hooks/useFormatters'
+import { toLocalDate } from '../../utils/dates'
 
 const PHOTO_HEIGHT = 56
 
 interface ClockEventRowProps {
     readonly event: ClockEvent
-    readonly time: string
+    /** The date that the screen already shows. An event on another date names its own. */
+    readonly shownDate: string
 }
 
-export function ClockEventRow({ event, time }: ClockEventRowProps) {
+export function ClockEventRow({ event, shownDate }: ClockEventRowProps) {
     const { t } = useTranslation()
-    const { formatDistance } = useFormatters()
-    const { type, distance_m, accuracy_m, inside_fence, note } = event
+    const { timezone } = useCompany()
+    const { formatTime, formatDateTime, formatDistance } = useFormatters()
+    const { type, at, distance_m, accuracy_m, inside_fence, note } = event
+    const time =
+        toLocalDate(at, timezone) === shownDate
+            ? formatTime(at)
+            : formatDateTime(at)
 
     return (
         <ListRow

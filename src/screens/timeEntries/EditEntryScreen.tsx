@@ -74,7 +74,11 @@ function EditEntryForm({ initialEntry }: EditEntryFormProps) {
                     message={entry.review_comment}
                 />
             ) : null}
-            <EntryFields form={form} entryState={isOpen ? 'open' : 'closed'} />
+            <EntryFields
+                form={form}
+                initialTimes={entry}
+                entryState={isOpen ? 'open' : 'closed'}
+            />
         </FormScreen>
     )
 }

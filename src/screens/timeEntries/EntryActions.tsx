@@ -68,17 +68,16 @@ function DecisionButtons({ entry, onDecided }: EntryActionsProps) {
                     {t('timeEntries.review.approve')}
                 </Button>
             </ButtonRow>
-            {rejectionSheet.isOpen && (
-                <ReasonSheet
-                    title={t('timeEntries.review.rejectTitle')}
-                    subtitle={t('timeEntries.review.rejectHint', {
-                        name: user_name,
-                    })}
-                    fieldLabel={t('timeEntries.review.comment')}
-                    onSubmit={submitRejection}
-                    onClose={rejectionSheet.close}
-                />
-            )}
+            <ReasonSheet
+                isOpen={rejectionSheet.isOpen}
+                title={t('timeEntries.review.rejectTitle')}
+                subtitle={t('timeEntries.review.rejectHint', {
+                    name: user_name,
+                })}
+                fieldLabel={t('timeEntries.review.comment')}
+                onSubmit={submitRejection}
+                onClose={rejectionSheet.close}
+            />
         </>
     )
 }
@@ -110,15 +109,14 @@ function ReopenButton({ entry }: EntryActionsProps) {
             >
                 {t('timeEntries.review.reopen')}
             </Button>
-            {sheet.isOpen && (
-                <ReasonSheet
-                    title={t('timeEntries.review.reopenTitle')}
-                    subtitle={t('timeEntries.review.reopenHint')}
-                    fieldLabel={t('timeEntries.form.reason')}
-                    onSubmit={submitReopening}
-                    onClose={sheet.close}
-                />
-            )}
+            <ReasonSheet
+                isOpen={sheet.isOpen}
+                title={t('timeEntries.review.reopenTitle')}
+                subtitle={t('timeEntries.review.reopenHint')}
+                fieldLabel={t('timeEntries.form.reason')}
+                onSubmit={submitReopening}
+                onClose={sheet.close}
+            />
         </>
     )
 }

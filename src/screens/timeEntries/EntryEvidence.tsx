@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon'
 import { ListRow } from '../../components/ListRow'
 import SiteMap, { type SiteMapPin } from '../../components/SiteMap'
 import { EntryTimeline } from './EntryTimeline'
+import { selectMapSamples } from './mapSamples'
 
 const PIN_TONES = { in: 'success', out: 'primary' } as const
 
@@ -34,13 +35,14 @@ function EntryMap({ entry }: EntryEvidenceProps) {
         )
     const inPins = buildPins('in')
     const outPins = buildPins('out')
+    const samples = selectMapSamples(location_samples, geofence.radius_m)
 
     return (
         <SiteMap
             geofence={geofence}
             pins={[...inPins, ...outPins]}
-            samples={location_samples}
-            path={[...inPins, ...location_samples, ...outPins]}
+            samples={samples}
+            path={[...inPins, ...samples, ...outPins]}
         />
     )
 }

@@ -1,22 +1,35 @@
 import { type UseFormReturn, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { ListCard } from '../../components/Card'
 import { DateField, TimeField } from '../../components/form/DateTimeField'
 import { FieldRow } from '../../components/form/FieldRow'
 import { SelectField } from '../../components/form/SelectField'
 import { TextField } from '../../components/form/TextField'
+import { ListRow } from '../../components/ListRow'
+import { NumericText } from '../../components/typography'
+import { useCompany } from '../../hooks/useCompany'
 import { useOfflineQuery } from '../../hooks/useOfflineQuery'
 import { toOptions, useSiteOptions } from '../../hooks/useOptions'
 import { useToday } from '../../hooks/useToday'
 import { jobsQuery, jobTasksQuery } from '../../store/offline/clocking'
 import { addCalendarDays, countDaysBetween } from '../../utils/dates'
-import type { EntryFormValues } from './entryFormValues'
+import { formatDuration } from '../../utils/duration'
+import {
+    type EntryFormValues,
+    type InitialTimes,
+    previewPaidMinutes,
+} from './entryFormValues'
 
 interface FormProps {
     readonly form: UseFormReturn<EntryFormValues>
 }
 
-interface EntryFieldsProps extends FormProps {
+interface PaidHoursPreviewProps extends FormProps {
+    readonly initialTimes: InitialTimes
+}
+
+interface EntryFieldsProps extends PaidHoursPreviewProps {
     readonly entryState: 'new' | 'open' | 'closed'
 }
 
@@ -79,7 +92,35 @@ function SiteAndJobFields({ form: { control, setValue } }: FormProps) {
     )
 }
 
-export function EntryFields({ form, entryState }: EntryFieldsProps) {
+function PaidHoursPreview({ form, initialTimes }: PaidHoursPreviewProps) {
+    const { t } = useTranslation()
+    const { timezone } = useCompany()
+    const paidMinutes = useWatch({
+        control: form.control,
+        compute: (values) => previewPaidMinutes(values, initialTimes, timezone),
+    })
+
+    return (
+        <ListCard>
+            <ListRow
+                title={t('timeEntries.history.fields.paid_minutes')}
+                trailing={
+                    <NumericText variant="titleLarge">
+                        {paidMinutes === null
+                            ? '–'
+                            : formatDuration(paidMinutes)}
+                    </NumericText>
+                }
+            />
+        </ListCard>
+    )
+}
+
+export function EntryFields({
+    form,
+    initialTimes,
+    entryState,
+}: EntryFieldsProps) {
     const { t } = useTranslation()
     const today = useToday()
     const { control, setValue } = form
@@ -134,6 +175,7 @@ export function EntryFields({ form, entryState }: EntryFieldsProps) {
                 }
                 keyboardType="number-pad"
             />
+            <PaidHoursPreview form={form} initialTimes={initialTimes} />
             <SiteAndJobFields form={form} />
             <TextField
                 multiline

@@ -6,11 +6,9 @@ import type { EntryActivityEvent, TimeEntryDetail } from '../../api/generated'
 import { ListCard } from '../../components/Card'
 import { Icon } from '../../components/Icon'
 import { ListRow } from '../../components/ListRow'
-import { useCompany } from '../../hooks/useCompany'
 import { useFormatters } from '../../hooks/useFormatters'
 import { MIN_TOUCH_SIZE } from '../../theme/theme'
 import type { Tone } from '../../theme/tones'
-import { toLocalDate } from '../../utils/dates'
 import { joinDetails } from '../../utils/details'
 import { ClockEventRow } from './ClockEventRow'
 import { useEntryTimesFormatter } from './useEntryTimesFormatter'
@@ -54,23 +52,15 @@ function TimelineRow({ icon, tone, ...rowProps }: TimelineRowProps) {
 
 export function EntryTimeline({ entry }: EntryTimelineProps) {
     const { t } = useTranslation()
-    const { timezone } = useCompany()
-    const { formatTime, formatDateTime, formatDistance } = useFormatters()
+    const { formatTime, formatDistance } = useFormatters()
     const formatTimes = useEntryTimesFormatter()
     const { clock_events, breaks, off_site_periods } = entry.evidence
-
-    const formatEventTime = (at: string) =>
-        toLocalDate(at, timezone) === entry.work_date
-            ? formatTime(at)
-            : formatDateTime(at)
 
     const items = [
         ...clock_events.map((event) => ({
             key: event.id,
             at: event.at,
-            row: (
-                <ClockEventRow event={event} time={formatEventTime(event.at)} />
-            ),
+            row: <ClockEventRow event={event} shownDate={entry.work_date} />,
         })),
         ...off_site_periods.map((period) => ({
             key: `off-site/${period.start}`,
@@ -108,7 +98,7 @@ export function EntryTimeline({ entry }: EntryTimelineProps) {
                 <TimelineRow
                     icon="swap-horizontal"
                     title={t('timeEntries.timeline.switchedTask', {
-                        time: formatEventTime(at),
+                        time: formatTime(at),
                     })}
                     description={joinDetails(job_name, task_name)}
                 />

@@ -41,3 +41,11 @@ it('keeps the reason when the server refuses an overlap', async () => {
     expect(await screen.findByText('These times overlap.')).toBeOnTheScreen()
     expect(screen.getByDisplayValue('Clock-in was refused')).toBeOnTheScreen()
 })
+
+it('shows the paid hours while the break is typed', async () => {
+    await renderScreen(<NewEntryScreen />, { params: PREFILL })
+
+    await userEvent.paste(screen.getByLabelText('Unpaid break (minutes)'), '30')
+
+    expect(screen.getByText('7:29')).toBeOnTheScreen()
+})

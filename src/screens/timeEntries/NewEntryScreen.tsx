@@ -102,7 +102,7 @@ export default function NewEntryScreen() {
                     currentId={prefill.user_id}
                 />
             )}
-            <EntryFields form={form} entryState="new" />
+            <EntryFields form={form} initialTimes={prefill} entryState="new" />
         </FormScreen>
     )
 }

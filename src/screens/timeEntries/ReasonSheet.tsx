@@ -10,6 +10,7 @@ import { reasonSchema } from './entryFormValues'
 const schema = z.object({ reason: reasonSchema })
 
 interface ReasonSheetProps {
+    readonly isOpen: boolean
     /** Also the label of the submit button. */
     readonly title: string
     readonly subtitle: string
@@ -18,7 +19,9 @@ interface ReasonSheetProps {
     readonly onClose: () => void
 }
 
+/** Stays mounted while closed, so that a stray tap on the backdrop loses no text. */
 export function ReasonSheet({
+    isOpen,
     fieldLabel,
     onSubmit,
     ...sheetProps
@@ -26,6 +29,9 @@ export function ReasonSheet({
     const form = useValidatedForm(schema, { reason: '' })
     const submission = useFormSubmission(form, ({ reason }) => onSubmit(reason))
 
+    if (!isOpen) {
+        return null
+    }
     return (
         <Sheet {...sheetProps}>
             <TextField

@@ -17,7 +17,10 @@ import { UserAvatar } from '../../components/UserAvatar'
 import { useConfirmation } from '../../context/ConfirmationProvider'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
+import { useCompany } from '../../hooks/useCompany'
 import { useFormatters } from '../../hooks/useFormatters'
+import { toLocalDate } from '../../utils/dates'
+import { joinDetails } from '../../utils/details'
 import { CardButtons } from './CardButtons'
 import { ClockEventRow } from './ClockEventRow'
 
@@ -51,7 +54,8 @@ function openPrefilledEntry({
 
 function RefusedEvent({ event }: RefusedEventProps) {
     const { t } = useTranslation()
-    const { formatDateTime } = useFormatters()
+    const { formatDate } = useFormatters()
+    const date = toLocalDate(event.at, useCompany().timezone)
     const requestConfirmation = useConfirmation()
     const showSnackbar = useSnackbar()
     const [dismissEvent] = useDismissRefusedClockEventMutation()
@@ -75,7 +79,7 @@ function RefusedEvent({ event }: RefusedEventProps) {
         <>
             <ListRow
                 title={event.user_name}
-                description={event.site_name}
+                description={joinDetails(formatDate(date), event.site_name)}
                 leading={
                     <UserAvatar
                         name={event.user_name}
@@ -96,7 +100,7 @@ function RefusedEvent({ event }: RefusedEventProps) {
                 <ClockEventRow
                     key={clockEvent.id}
                     event={clockEvent}
-                    time={formatDateTime(clockEvent.at)}
+                    shownDate={date}
                 />
             ))}
             <CardButtons>

@@ -74,6 +74,25 @@ export function resolveEnd(
     return resolveInstant(values.end_date, values.end, initial.end, timeZone)
 }
 
+/** Returns null until the values describe a valid duration. */
+export function previewPaidMinutes(
+    values: EntryFormValues,
+    initial: InitialTimes,
+    timeZone: string,
+): number | null {
+    if (!values.start || !values.end) {
+        return null
+    }
+    const minutes = differenceInMinutes(
+        resolveEnd(values, initial, timeZone),
+        resolveStart(values, initial, timeZone),
+    )
+    const paidMinutes = minutes - Number(values.break_minutes)
+    return Number.isInteger(paidMinutes) && paidMinutes >= 0
+        ? paidMinutes
+        : null
+}
+
 function findTimeError(start: string, end: string, breakMinutes: number) {
     if (Date.parse(end) <= Date.parse(start)) {
         return {

@@ -8,7 +8,8 @@ import { renderScreen } from '../../test/renderScreen'
 import PayrollExportScreen from './PayrollExportScreen'
 
 const RANGE = { start_date: '2026-12-07', end_date: '2026-12-20' }
-const FILE_PATH = 'exports/hours-by-entry-2026-12-07-to-2026-12-20.csv'
+const FILE_PATH =
+    'documents/admin-1/exports/hours-by-entry-2026-12-07-to-2026-12-20.csv'
 
 function renderExport(responseBody = 'name\r\n') {
     const summary = buildTimeEntrySummary({

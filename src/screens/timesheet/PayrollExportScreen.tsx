@@ -24,12 +24,14 @@ import type { DateRange } from '../../utils/dates'
 import { formatDuration } from '../../utils/duration'
 import { parseFilterParams, toDateFilters } from '../timeEntries/entryFilters'
 import { RefusedEventsNotice } from '../timeEntries/RefusedEventsNotice'
-import { describeStatusCounts } from './describeStatusCounts'
 import { getPayPeriods, PAY_PERIOD_NAMES } from './payPeriods'
+import {
+    describeUnapprovedCounts,
+    UNAPPROVED_STATUSES,
+} from './unapprovedCounts'
 import { usePayrollExport } from './usePayrollExport'
 
 const GROUPINGS = ['entry', 'employee', 'job'] as const
-const UNAPPROVED_STATUSES = ['submitted', 'rejected', 'open'] as const
 
 const schema = z
     .object({
@@ -76,9 +78,8 @@ function ExportPreview({ range, includesSubmitted }: ExportPreviewProps) {
                                     count:
                                         summary.entry_count -
                                         summary.approved_count,
-                                    statusCounts: describeStatusCounts(
+                                    statusCounts: describeUnapprovedCounts(
                                         summary,
-                                        UNAPPROVED_STATUSES,
                                         t,
                                     ),
                                 })}

@@ -18,7 +18,6 @@ import { usePeriod } from '../../hooks/usePeriod'
 import { formatDuration } from '../../utils/duration'
 import { EntryFilterBar } from '../timeEntries/EntryFilterBar'
 import {
-    ENTRY_STATUSES,
     type EntryFilters,
     toDateFilters,
     toFilterParams,
@@ -31,8 +30,8 @@ import { RefusedEventsNotice } from '../timeEntries/RefusedEventsNotice'
 import { ReviewCard } from '../timeEntries/ReviewCard'
 import { TaskTotals } from '../timeEntries/TaskTotals'
 import { TotalsCard } from '../timeEntries/TotalsCard'
-import { describeStatusCounts } from './describeStatusCounts'
 import { PeriodToolbar } from './PeriodToolbar'
+import { describeUnapprovedCounts } from './unapprovedCounts'
 import { WeekChart } from './WeekChart'
 
 interface EmployeeRowProps {
@@ -46,7 +45,9 @@ function EmployeeRow({ total, filters }: EmployeeRowProps) {
     return (
         <ListRow
             title={total.user_name}
-            description={describeStatusCounts(total, ENTRY_STATUSES, t)}
+            description={
+                describeUnapprovedCounts(total, t) || t('timesheet.allApproved')
+            }
             leading={
                 <UserAvatar
                     name={total.user_name}

@@ -4,14 +4,14 @@ import styled from 'styled-components/native'
 
 import type { DailyTotal } from '../../api/generated'
 import { ListCard } from '../../components/Card'
-import { SecondaryText } from '../../components/typography'
+import { NumericText, SecondaryText } from '../../components/typography'
 import { useFormatters } from '../../hooks/useFormatters'
 import type { Period } from '../../hooks/usePeriod'
 import type { Tone } from '../../theme/tones'
 import { getWeekday, listDates } from '../../utils/dates'
 import { formatDuration } from '../../utils/duration'
 
-const MAX_BAR_HEIGHT = 76
+const MAX_BAR_HEIGHT = 68
 // A short day must not fill the chart just because it is the week's longest.
 const MIN_SCALE_MINUTES = 8 * 60
 const NO_MINUTES = { paid_minutes: 0, approved_minutes: 0 }
@@ -82,6 +82,15 @@ export function WeekChart({ period, dailyTotals }: WeekChartProps) {
                             <SecondaryText variant="labelMedium">
                                 {formatWeekday(getWeekday(date), 'narrow')}
                             </SecondaryText>
+                            <NumericText
+                                variant="labelSmall"
+                                numberOfLines={1}
+                                adjustsFontSizeToFit
+                            >
+                                {paid_minutes > 0
+                                    ? formatDuration(paid_minutes)
+                                    : '–'}
+                            </NumericText>
                         </Day>
                     </DayButton>
                 )

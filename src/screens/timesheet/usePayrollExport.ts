@@ -1,9 +1,10 @@
 import { baseApi } from '../../api/baseApi'
 import type { ExportTimeEntriesApiArg } from '../../api/generated'
 import { useDevice } from '../../context/DeviceProvider'
+import { useCurrentUser } from '../../hooks/useCurrentUser'
+import { getCacheDirectory } from '../../services/documentCache'
 import type { DateRange } from '../../utils/dates'
 
-const EXPORT_DIRECTORY = 'exports'
 const CSV_MIME_TYPE = 'text/csv'
 const BYTE_ORDER_MARK = '\uFEFF'
 
@@ -28,12 +29,14 @@ const { useDownloadPayrollMutation } = baseApi.injectEndpoints({
 /** Returns a function that downloads the payroll CSV and opens the share sheet with it. */
 export function usePayrollExport() {
     const { files, sharing } = useDevice()
+    // The user's cache directory is deleted when another user signs in on this phone.
+    const exportDirectory = `${getCacheDirectory(useCurrentUser().id)}/exports`
     const [downloadPayroll] = useDownloadPayrollMutation()
 
     return async (options: ExportOptions) => {
         const csv = await downloadPayroll(options).unwrap()
-        const path = `${EXPORT_DIRECTORY}/hours-by-${options.group_by}-${options.start_date}-to-${options.end_date}.csv`
-        await files.remove(EXPORT_DIRECTORY)
+        const path = `${exportDirectory}/hours-by-${options.group_by}-${options.start_date}-to-${options.end_date}.csv`
+        await files.remove(exportDirectory)
         // Decoding the response can drop the mark, without which Excel garbles accents.
         await files.writeText(
             path,

@@ -1,6 +1,7 @@
 import pytest
 
 from shiftpin.companies.tests.clients import get_error
+from shiftpin.sites.tests.factories import SiteFactory
 from shiftpin.timekeeping.tests.factories import TimeEntryFactory
 from shiftpin.timekeeping.tests.phone import OUTSIDE, edit_entry, list_results, to_instant
 
@@ -55,6 +56,14 @@ def test_repeated_clock_out_changes_nothing(phone):
 
     assert response.status_code == 200
     assert phone.get_entry() == entry
+
+
+def test_clock_out_is_tested_against_site_that_admin_chose(phone, admin_client, company):
+    entry_id = phone.clock_in().json()["time_entry_id"]
+    new_site = SiteFactory(company=company, lat=OUTSIDE["lat"])
+    edit_entry(admin_client, entry_id, site_id=new_site.id, job_id=None)
+
+    assert phone.clock_out(**OUTSIDE).json()["inside_fence"] is True
 
 
 def test_clock_out_requires_in_event_id(phone):

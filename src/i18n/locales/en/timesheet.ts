@@ -14,13 +14,12 @@ export const timesheet = {
     myEmptyDescription:
         'Your hours appear here when you clock in. If you worked and could not clock in, add them.',
     addMissingHours: 'Add missing hours',
+    allApproved: 'All approved',
     statusCount: {
         open_one: '{{count}} in progress',
         open_other: '{{count}} in progress',
         submitted_one: '{{count}} waiting',
         submitted_other: '{{count}} waiting',
-        approved_one: '{{count}} approved',
-        approved_other: '{{count}} approved',
         rejected_one: '{{count}} rejected',
         rejected_other: '{{count}} rejected',
     },

@@ -16,13 +16,12 @@ export const timesheet: Translations['timesheet'] = {
     myEmptyDescription:
         'Tus horas aparecen aquí cuando fichas. Si trabajaste y no pudiste fichar, añádelas.',
     addMissingHours: 'Añadir horas que faltan',
+    allApproved: 'Todo aprobado',
     statusCount: {
         open_one: '{{count}} en curso',
         open_other: '{{count}} en curso',
         submitted_one: '{{count}} pendiente',
         submitted_other: '{{count}} pendientes',
-        approved_one: '{{count}} aprobado',
-        approved_other: '{{count}} aprobados',
         rejected_one: '{{count}} rechazado',
         rejected_other: '{{count}} rechazados',
     },
