@@ -14,7 +14,7 @@ from shiftpin.sites.models import Site
 
 
 def lock_company(company: Company) -> None:
-    """Serialize changes to a company's users, so that two admins cannot demote each other."""
+    """Serialize changes to a company's users, so that uniqueness and admin checks cannot race."""
     Company.objects.select_for_update(no_key=True).get(id=company.id)
 
 

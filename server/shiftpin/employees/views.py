@@ -50,6 +50,11 @@ class EmployeeViewSet(PublishChangesMixin, CompanyModelViewSet[User]):
             EmployeeSerializer if self.request.method in SAFE_METHODS else EmployeeWriteSerializer
         )
 
+    def create(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        with write_transaction():
+            lock_company(get_request_user(request).company)
+            return super().create(request, *args, **kwargs)
+
     def perform_create(self, serializer: BaseSerializer[Any]) -> None:
         # create_employee assigns the company.
         serializer.save()
