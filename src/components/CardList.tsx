@@ -138,6 +138,9 @@ const CardCell = styled.View<{
 }>(({ theme: { colors, radius, spacing }, $isFirst, $isLast }) => ({
     overflow: 'hidden',
     backgroundColor: colors.card,
+    // Overlaps the next cell, which hides the gap that pixel rounding can leave.
+    marginBottom: -1,
+    paddingBottom: 1,
     ...($isFirst && {
         paddingTop: spacing.xs,
         borderTopLeftRadius: radius.card,
