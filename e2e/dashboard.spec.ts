@@ -1,5 +1,7 @@
 import { clockInThroughApi } from './support/clockEvents'
+import { clockIn } from './support/clockFlow'
 import { expect, test } from './support/fixtures'
+import { setPhoneTime } from './support/phoneClock'
 import { getOutput } from './support/preview'
 import type { TestCompany } from './support/TestCompany'
 
@@ -30,10 +32,9 @@ test('the dashboard counts a clock-in at 09:07 for a 09:00 shift as late', async
         adminPage.getByRole('button', { name: 'Late: 0' }),
     ).toBeVisible()
     const employeePage = await openApp(employee)
-    await employeePage.clock.setSystemTime(company.getInstant('09:07'))
+    await setPhoneTime(employeePage, company.getInstant('09:07'))
 
-    await employeePage.getByRole('button', { name: 'Clock In' }).click()
-    await employeePage.getByRole('button', { name: 'Take photo' }).click()
+    await clockIn(employeePage)
 
     await adminPage.getByRole('button', { name: 'Late: 1' }).click()
     await expect(

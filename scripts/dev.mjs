@@ -8,6 +8,7 @@ import {
 
 const {
     DEV_HOST,
+    NODE_OPTIONS = '',
     SERVER_PORT = '8000',
     METRO_PORT = '8081',
     PREVIEW_PORT = '8082',
@@ -15,12 +16,14 @@ const {
 
 const host = DEV_HOST || '127.0.0.1'
 const apiBaseUrl = `http://${host}:${SERVER_PORT}`
+const polyfillUrl = import.meta.resolve('./node20Polyfill.mjs')
 
 const expoEnv = {
     API_BASE_URL: apiBaseUrl,
     EXPO_PUBLIC_API_BASE_URL: apiBaseUrl,
     BROWSER: 'none',
-    // These three stop Expo's requests to the internet, including a DevTools download.
+    NODE_OPTIONS: `${NODE_OPTIONS} --import=${polyfillUrl}`,
+    // These three let Expo start without internet access; the last stops a DevTools download.
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_UNSTABLE_HEADLESS: '1',

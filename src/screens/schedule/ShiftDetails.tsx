@@ -19,7 +19,6 @@ import { useIsAdmin } from '../../hooks/useIsAdmin'
 import { useOfflineQuery } from '../../hooks/useOfflineQuery'
 import { sitesQuery } from '../../store/offline/clocking'
 import { toLocalDate } from '../../utils/dates'
-import { formatDuration } from '../../utils/duration'
 import {
     formatReminder,
     formatShiftLocation,
@@ -36,7 +35,7 @@ function ShiftCard({ shift }: ShiftProps) {
     const { t } = useTranslation()
     const isAdmin = useIsAdmin()
     const { timezone } = useCompany()
-    const { formatLongDate, formatTimeRange } = useFormatters()
+    const { formatLongDate, formatMinutes, formatTimeRange } = useFormatters()
 
     return (
         <Card>
@@ -61,7 +60,7 @@ function ShiftCard({ shift }: ShiftProps) {
             <IconText
                 icon="timer-outline"
                 text={t('schedule.duration', {
-                    duration: formatDuration(sumShiftMinutes([shift])),
+                    duration: formatMinutes(sumShiftMinutes([shift])),
                 })}
             />
             <IconText

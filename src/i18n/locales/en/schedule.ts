@@ -7,7 +7,7 @@ export const schedule = {
     filter: 'Filter',
     removeFilters: 'Remove filters',
     note: 'Note',
-    duration: '{{duration}} hours',
+    duration: 'Lasts {{duration}}',
     shiftCount_one: '{{count}} shift',
     shiftCount_other: '{{count}} shifts',
     statuses: {

@@ -9,7 +9,7 @@ export const schedule: Translations['schedule'] = {
     filter: 'Filtrar',
     removeFilters: 'Quitar filtros',
     note: 'Nota',
-    duration: '{{duration}} horas',
+    duration: 'Dura {{duration}}',
     shiftCount_one: '{{count}} turno',
     shiftCount_other: '{{count}} turnos',
     statuses: {

@@ -8,10 +8,10 @@ import { SelectField } from '../../../components/form/SelectField'
 import { TextField } from '../../../components/form/TextField'
 import { Notice } from '../../../components/Notice'
 import { useCompany } from '../../../hooks/useCompany'
+import { useFormatters } from '../../../hooks/useFormatters'
 import { useOfflineQuery } from '../../../hooks/useOfflineQuery'
 import { toOptions, useSiteOptions } from '../../../hooks/useOptions'
 import { jobsQuery } from '../../../store/offline/clocking'
-import { formatDuration } from '../../../utils/duration'
 import { formatReminder, sumShiftMinutes } from '../shifts'
 import { ShiftWarnings } from '../ShiftWarnings'
 import {
@@ -31,6 +31,7 @@ interface ShiftFieldsProps {
 export function ShiftFields({ userIds, dates }: ShiftFieldsProps) {
     const { t } = useTranslation()
     const { timezone } = useCompany()
+    const { formatMinutes } = useFormatters()
     const { control, setValue } = useFormContext<ShiftFieldValues>()
     const [siteId, jobId, reminderMin, start_time, end_time] = useWatch({
         control,
@@ -49,7 +50,7 @@ export function ShiftFields({ userIds, dates }: ShiftFieldsProps) {
     const intervals = dates.map((date) =>
         calculateShiftInterval(date, times, timezone),
     )
-    const duration = formatDuration(sumShiftMinutes(intervals.slice(0, 1)))
+    const duration = formatMinutes(sumShiftMinutes(intervals.slice(0, 1)))
 
     return (
         <>

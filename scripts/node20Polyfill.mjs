@@ -1,0 +1,9 @@
+// Expo's development server calls Promise.withResolvers, which Node 20 lacks.
+Promise.withResolvers ??= () => {
+    const resolvers = {}
+    resolvers.promise = new Promise((resolve, reject) => {
+        resolvers.resolve = resolve
+        resolvers.reject = reject
+    })
+    return resolvers
+}
