@@ -13,6 +13,8 @@ interface ListRowProps extends Pick<
     'role' | 'aria-checked' | 'aria-label'
 > {
     readonly title: string
+    /** 0 shows the whole title. */
+    readonly titleLineLimit?: number
     readonly description?: string
     readonly descriptionTone?: Tone
     readonly leading?: ReactNode
@@ -27,6 +29,7 @@ interface ListRowProps extends Pick<
 
 export function ListRow({
     title,
+    titleLineLimit = 3,
     description,
     descriptionTone,
     leading,
@@ -42,7 +45,7 @@ export function ListRow({
         <Content $gap="md">
             {leading}
             <Fill>
-                <Text variant="bodyLarge" numberOfLines={3}>
+                <Text variant="bodyLarge" numberOfLines={titleLineLimit}>
                     {title}
                 </Text>
                 {description ? (

@@ -25,7 +25,7 @@ function buildQueuedEvent(
         sequence: 1,
         createdAt: payload.at,
         syncState: 'pending',
-        errorMessage: null,
+        failure: null,
     }
 }
 

@@ -79,6 +79,9 @@ def update_checklists(
 
 def move_one_off_items(*, assignment: TaskAssignment, task_items: TaskItemQuerySet) -> None:
     """Move each assignee's task item to the new due date, so that it keeps its ticks."""
+    if assignment.assignees.exists():
+        # A removed assignee's item must not move to today, where an edit no longer cancels it.
+        task_items = task_items.filter(assignee__in=assignment.assignees.all())
     occupied_items = assignment.task_items.filter(due_on=assignment.due_on)
     task_items.exclude(assignee__in=occupied_items.values("assignee_id")).update(
         due_on=assignment.due_on

@@ -3,7 +3,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from shiftpin.checklists.models import ChecklistItem, TaskAssignmentQuerySet, TaskItem
+from shiftpin.checklists.models import (
+    ChecklistItem,
+    TaskAssignment,
+    TaskAssignmentQuerySet,
+    TaskItem,
+)
 from shiftpin.checklists.planning import plan_task_item_changes
 from shiftpin.checklists.task_notifications import build_assignment_draft, publish_task_changes
 from shiftpin.companies.models import Company, User
@@ -59,8 +64,10 @@ def notify_new_assignees(new_items: Sequence[TaskItem]) -> None:
 @write_transaction()
 def sync_task_items(*, company: Company, assignments: TaskAssignmentQuerySet) -> None:
     # The row locks keep an edit from committing between the plan and its writes.
-    list(assignments.select_for_update().order_by("id").values_list("id"))
-    changes = plan_task_item_changes(company=company, assignments=assignments)
+    locked_ids = list(assignments.select_for_update().order_by("id").values_list("id", flat=True))
+    changes = plan_task_item_changes(
+        company=company, assignments=TaskAssignment.objects.filter(id__in=locked_ids)
+    )
     if not changes.assignee_ids:
         return
     new_items = select_earliest_items(changes.new_items)

@@ -7,11 +7,11 @@ import {
 } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { useConfirmation } from '../../context/ConfirmationProvider'
 import { goBack } from '../navigation/goBack'
 import { Screen } from '../Screen'
 import { ScrollContent } from '../ScrollContent'
 import { SubmitButton } from './SubmitButton'
+import { useDiscardConfirmation } from './useDiscardConfirmation'
 import { useFormSubmission } from './useFormSubmission'
 
 interface FormScreenProps<Values extends FieldValues, Result> {
@@ -39,18 +39,12 @@ export function FormScreen<Values extends FieldValues, Result>({
     onSuccess = goBack,
 }: FormScreenProps<Values, Result>) {
     const { t } = useTranslation()
-    const requestConfirmation = useConfirmation()
+    const requestConfirmation = useDiscardConfirmation()
     const { isDirty } = useFormState({ control: form.control })
     const [isLeaving, setIsLeaving] = useState(false)
 
     const confirmDiscard = async (continueNavigation: () => void) => {
-        const isConfirmed = await requestConfirmation({
-            title: t('common.form.discardTitle'),
-            message: t('common.form.discardMessage'),
-            confirmLabel: t('common.discard'),
-            cancelLabel: t('common.form.keepEditing'),
-            isDestructive: true,
-        })
+        const isConfirmed = await requestConfirmation()
         if (isConfirmed) {
             setIsLeaving(true)
             continueNavigation()

@@ -19,7 +19,7 @@ interface FieldsProps {
 export function AudienceFields({ control }: FieldsProps) {
     const { t } = useTranslation()
     const employeeOptions = useEmployeeOptions()
-    const siteOptions = useSiteOptions()
+    const siteOptions = useSiteOptions(useWatch({ control, name: 'site_id' }))
     const followsRoster = useWatch({ control, name: 'audience' }) === 'roster'
     const noSiteOption = {
         value: null,

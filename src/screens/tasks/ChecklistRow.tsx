@@ -100,6 +100,7 @@ export function ChecklistRow({ item, dueOn, onOpen }: ChecklistRowProps) {
             role="checkbox"
             aria-checked={item.done}
             title={item.text}
+            titleLineLimit={0}
             description={description}
             leading={<CheckboxIcon isChecked={item.done} />}
             action={
@@ -127,6 +128,7 @@ export function ReadOnlyChecklistRow({
     return (
         <ListRow
             title={item.text}
+            titleLineLimit={0}
             description={
                 item.done
                     ? description

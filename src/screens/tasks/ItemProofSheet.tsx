@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { useController } from 'react-hook-form'
+import { useController, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
@@ -7,11 +7,13 @@ import { Button, ButtonRow } from '../../components/Button'
 import { FieldFrame } from '../../components/form/FieldFrame'
 import { SubmitButton } from '../../components/form/SubmitButton'
 import { TextField } from '../../components/form/TextField'
+import { useDiscardConfirmation } from '../../components/form/useDiscardConfirmation'
 import { useFormSubmission } from '../../components/form/useFormSubmission'
 import { useValidatedForm } from '../../components/form/useValidatedForm'
 import { Fill, Row } from '../../components/layout'
 import { PhotoThumbnail } from '../../components/PhotoGrid'
 import { Sheet } from '../../components/Sheet'
+import { useDevice } from '../../context/DeviceProvider'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { usePhotoPicker } from '../../hooks/usePhotoPicker'
 import { i18n } from '../../i18n/i18n'
@@ -42,6 +44,8 @@ function buildProofSchema(requiresPhoto: boolean) {
 /** Ticks an item with a note or a photo, or changes those of a ticked item. */
 export function ItemProofSheet({ item, onClose }: ItemProofSheetProps) {
     const { t } = useTranslation()
+    const { files } = useDevice()
+    const requestConfirmation = useDiscardConfirmation()
     const recordEvent = useRecordEvent()
     const { takePhoto } = usePhotoPicker()
     const [newPhoto, setNewPhoto] = useState<StoredPhoto>()
@@ -53,16 +57,29 @@ export function ItemProofSheet({ item, onClose }: ItemProofSheetProps) {
         field: { value: photoId, onChange: setPhotoId },
         fieldState: { error: photoError },
     } = useController({ control: form.control, name: 'photo_id' })
+    const { isDirty } = useFormState({ control: form.control })
 
-    const replacePhoto = (photo?: StoredPhoto) => {
+    const replacePhoto = async (photo?: StoredPhoto) => {
         setNewPhoto(photo)
         setPhotoId(photo?.id ?? null)
+        if (newPhoto) {
+            await files.remove(newPhoto.path)
+        }
     }
+
+    const photoRemoval = useAsyncAction(() => replacePhoto())
+
+    const dismissal = useAsyncAction(async () => {
+        if (!isDirty || (await requestConfirmation())) {
+            onClose()
+            await replacePhoto()
+        }
+    })
 
     const camera = useAsyncAction(async () => {
         const [photo] = await takePhoto()
         if (photo) {
-            replacePhoto(photo)
+            await replacePhoto(photo)
         }
     })
 
@@ -71,11 +88,15 @@ export function ItemProofSheet({ item, onClose }: ItemProofSheetProps) {
         onClose()
     })
 
+    // A sheet that was dragged down opens again only when it mounts anew.
+    if (dismissal.isRunning) {
+        return null
+    }
     return (
         <Sheet
             title={t('tasks.item.proofTitle')}
             subtitle={item.text}
-            onClose={onClose}
+            onClose={submission.isSubmitting ? onClose : dismissal.run}
         >
             <TextField
                 multiline
@@ -114,7 +135,7 @@ export function ItemProofSheet({ item, onClose }: ItemProofSheetProps) {
                             {photoId !== null && !item.requires_photo && (
                                 <Button
                                     isDestructive
-                                    onPress={() => replacePhoto()}
+                                    onPress={photoRemoval.run}
                                 >
                                     {t('tasks.item.removePhoto')}
                                 </Button>

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals'
-import { screen, userEvent } from '@testing-library/react-native'
+import { act, screen, userEvent } from '@testing-library/react-native'
+import { router } from 'expo-router'
 
 import type { ChecklistItem } from '../../api/generated'
 import { ListRow } from '../../components/ListRow'
@@ -126,6 +127,36 @@ describe('as the assignee', () => {
             done: true,
             note: 'Chain is loose',
         })
+    })
+
+    it('keeps a typed note when its discard is declined', async () => {
+        await renderChecklist([buildChecklistItem()])
+        await pressButton('Note and photo: Unlock the gates')
+        await userEvent.paste(screen.getByLabelText('Note (optional)'), 'Rusty')
+
+        await pressButton('Close')
+        await pressButton('Keep editing')
+
+        expect(screen.getByDisplayValue('Rusty')).toBeOnTheScreen()
+    })
+
+    it('completes a tick whose camera outlived the screen', async () => {
+        const { device } = await renderChecklist([
+            buildChecklistItem({ requires_photo: true }),
+        ])
+        const pendingImages = await device.images.pickFromCamera()
+        jest.mocked(device.images.getPendingImages).mockResolvedValue(
+            pendingImages,
+        )
+        jest.mocked(device.images.pickFromCamera).mockReturnValue(
+            new Promise(jest.fn()),
+        )
+        await pressCheckbox()
+
+        await act(() => router.replace('/'))
+        await act(() => router.push('/subject?id=task-1'))
+
+        expect(await screen.findByText(/photo added/)).toBeOnTheScreen()
     })
 
     it('restores the note and photo when an untick is undone', async () => {

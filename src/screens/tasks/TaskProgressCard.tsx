@@ -10,6 +10,9 @@ import { NumericText } from '../../components/typography'
 import { TaskFacts } from './TaskFacts'
 import { TaskStateChip } from './TaskStateChip'
 
+/** The header truncates a longer title on a small phone. */
+const MAX_HEADER_TITLE_LENGTH = 22
+
 interface TaskProgressCardProps {
     readonly taskItem: TaskItem
     readonly showsAssignee: boolean
@@ -20,10 +23,13 @@ export function TaskProgressCard({
     showsAssignee,
 }: TaskProgressCardProps) {
     const { t } = useTranslation()
-    const { done_count, item_count, description } = taskItem
+    const { title, done_count, item_count, description } = taskItem
 
     return (
         <Card>
+            {title.length > MAX_HEADER_TITLE_LENGTH && (
+                <Text variant="titleMedium">{title}</Text>
+            )}
             <SpreadRow>
                 <NumericText variant="headlineSmall" aria-live="polite">
                     {t('tasks.progressDone', { done_count, item_count })}

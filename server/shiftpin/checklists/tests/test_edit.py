@@ -125,6 +125,14 @@ def test_moved_one_off_task_keeps_its_ticks(admin_client, employee):
     assert get_task_item(employee, FRIDAY)["done_count"] == 1
 
 
+def test_task_moved_to_today_leaves_a_removed_assignee(admin_client, employee, other_employee):
+    one_off = create_assignment(admin_client, employee, due_on=THURSDAY)
+
+    edit_assignment(admin_client, one_off, due_on=MONDAY, assignee_ids=[other_employee.id])
+
+    assert (get_due_dates(employee), get_due_dates(other_employee)) == ([], [MONDAY])
+
+
 def test_due_one_off_task_cannot_be_moved(admin_client, employee):
     one_off = create_assignment(admin_client, employee)
 
