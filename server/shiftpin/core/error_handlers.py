@@ -1,11 +1,14 @@
 """Gives every failure the API's error shape, inside and outside REST framework views."""
 
+import math
+
 from django.conf import settings
 from django.core.exceptions import RequestDataTooBig, SuspiciousOperation
 from django.http import Http404, HttpRequest, JsonResponse
+from django.utils.translation import gettext as _
 from drf_standardized_errors.handler import ExceptionHandler
 from rest_framework import status
-from rest_framework.exceptions import APIException, NotFound, ParseError
+from rest_framework.exceptions import APIException, ErrorDetail, NotFound, ParseError, Throttled
 
 from shiftpin.core.errors import PayloadTooLargeError
 
@@ -19,6 +22,11 @@ class ApiExceptionHandler(ExceptionHandler):
         if isinstance(exc, Http404):
             # Django's message names the model class, and `detail` is shown to users.
             return NotFound()
+        if isinstance(exc, Throttled) and (wait_seconds := getattr(exc, "wait", None)):
+            message = _("Too many attempts. Try again in %(minutes)d min.")
+            exc.detail = ErrorDetail(
+                message % {"minutes": math.ceil(wait_seconds / 60)}, code=exc.default_code
+            )
         return super().convert_known_exceptions(exc)
 
 

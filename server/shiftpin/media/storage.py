@@ -1,4 +1,5 @@
 import os
+from contextlib import suppress
 from pathlib import Path
 from typing import IO, Any
 
@@ -17,7 +18,14 @@ class DurableFileSystemStorage(FileSystemStorage):
     """Flushes a file before its upload is acknowledged, since the phone then deletes its copy."""
 
     def save(self, name: str | None, content: IO[Any], max_length: int | None = None) -> str:
-        stored_name = super().save(name, content, max_length)
+        available_name = self.get_available_name(name or content.name, max_length)
+        try:
+            stored_name = super().save(available_name, content, max_length)
+        except OSError:
+            # Each retry on a full disk would otherwise leave another partial file.
+            with suppress(OSError):
+                self.delete(available_name)
+            raise
         path = Path(self.path(stored_name))
         flush_to_disk(path)
         flush_to_disk(path.parent)

@@ -1,4 +1,4 @@
-"""The /ws protocol. docs/notifications.md lists its messages."""
+"""The /ws protocol. docs/delivery.md lists its messages."""
 
 import asyncio
 import json

@@ -95,7 +95,7 @@ def test_outage_delays_only_its_own_channel(
 
 
 @pytest.mark.multi_process
-def test_full_disk_gives_500_and_the_retry_succeeds(cluster, employee, job):
+def test_full_disk_gives_500_and_the_retry_succeeds(cluster, employee, job, settings):
     server = cluster.start_web()
     client = build_http_client(server, employee)
     event = build_clock_event(job)
@@ -108,4 +108,4 @@ def test_full_disk_gives_500_and_the_retry_succeeds(cluster, employee, job):
     process.rlimit(psutil.RLIMIT_FSIZE, (psutil.RLIM_INFINITY, psutil.RLIM_INFINITY))
 
     assert send_clock_event(client, event).status_code == 201
-    assert client.get(f"/media/{event['photo_id']}").content == PHOTO_BYTES
+    assert [path.read_bytes() for path in settings.MEDIA_ROOT.glob("*/*/*")] == [PHOTO_BYTES]

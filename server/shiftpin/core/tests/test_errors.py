@@ -46,3 +46,11 @@ def test_json_body_over_one_megabyte_is_refused(admin_client):
     response = admin_client.patch("/company", {"name": "x" * 1024 * 1024})
 
     assert get_error(response) == (413, "too_large", None)
+
+
+def test_throttled_request_says_how_long_to_wait(anonymous_client):
+    credentials = {"email": "unknown@example.com", "password": "incorrect"}
+
+    *_, response = [anonymous_client.post("/auth/login", credentials) for _ in range(11)]
+
+    assert response.json()["errors"][0]["detail"] == "Too many attempts. Try again in 5 min."
