@@ -74,6 +74,14 @@ test('job choice, the geofence warning and missing access', async ({
     await expect(page.getByText('You are outside the site')).toBeVisible()
     await captureScreen(page, 'clock-outside-fence')
 
+    await page.goto('/clock?step=choose')
+    await page.getByRole('button', { name: /Ward cleaning/ }).click()
+    await page.getByRole('radio').first().click()
+    await pressButton(page, 'Take photo')
+    await pressButton(page, 'Clock in anyway')
+    await expect(page.getByText(/^Answer these/)).toBeVisible()
+    await captureScreen(page, 'clock-site-form')
+
     await updatePhone(page, { cameraPermission: 'denied' })
     await page.reload()
     await expect(page.getByText('Camera access is off')).toBeVisible()

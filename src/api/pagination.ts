@@ -25,13 +25,17 @@ export function buildNextPageRequest(
     path: string,
     nextUrl: string,
 ): ApiRequest {
-    return { url: path, params: new URL(nextUrl).searchParams }
+    const { searchParams } = new URL(nextUrl)
+    const params = Object.fromEntries(
+        [...searchParams.keys()].map((name) => [
+            name,
+            searchParams.getAll(name),
+        ]),
+    )
+    return { url: path, params }
 }
 
 export function hasPageSize({ params = {} }: ApiRequest): boolean {
-    if (params instanceof URLSearchParams) {
-        return params.has('page_size')
-    }
     return 'page_size' in params && params.page_size !== undefined
 }
 

@@ -16,6 +16,8 @@ export interface ApiRequest {
     readonly body?: unknown
     /** For a response that is not JSON, such as `text/csv`. Its body is returned as a string. */
     readonly responseContentType?: string
+    /** For a route that can work for longer than IDLE_TIMEOUT_MS before it answers. */
+    readonly idleTimeoutMs?: number
 }
 
 export interface RequestContext {
@@ -38,7 +40,10 @@ async function fetchResponse(
     let idleTimer: ReturnType<typeof setTimeout> | undefined
     function restartIdleTimer() {
         clearTimeout(idleTimer)
-        idleTimer = setTimeout(() => abortController.abort(), IDLE_TIMEOUT_MS)
+        idleTimer = setTimeout(
+            () => abortController.abort(),
+            request.idleTimeoutMs ?? IDLE_TIMEOUT_MS,
+        )
     }
 
     restartIdleTimer()

@@ -9,7 +9,7 @@ import type { Device } from '../device/device'
 import { hasNewOfflineData, saveOfflineCache } from './offline/cache'
 import { rootReducer } from './rootReducer'
 import { selectIsSignedIn } from './session'
-import { saveAccount, saveToken } from './sessionStorage'
+import { removeToken, saveAccount, saveToken } from './sessionStorage'
 import { readJson } from './storedJson'
 import type { AppThunk, RootState } from './types'
 
@@ -76,6 +76,11 @@ export function createPersistenceMiddleware(device: Device) {
     startListening({
         matcher: generatedApi.endpoints.changePassword.matchFulfilled,
         effect: ({ payload }) => saveToken(device, payload.token),
+    })
+    startListening({
+        predicate: (_action, state, previousState) =>
+            selectIsSignedIn(previousState) && state.session.isExpired,
+        effect: () => removeToken(device),
     })
 
     return middleware

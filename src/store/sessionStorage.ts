@@ -14,7 +14,7 @@ export function saveToken({ secureStorage }: Device, token: string) {
     return secureStorage.setItem(TOKEN_KEY, token)
 }
 
-function removeToken({ secureStorage }: Device) {
+export function removeToken({ secureStorage }: Device) {
     return secureStorage.removeItem(TOKEN_KEY)
 }
 

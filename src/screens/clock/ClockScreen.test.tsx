@@ -157,13 +157,13 @@ describe('the location fix', () => {
 
 describe('outside the geofence', () => {
     async function takePhotoOutside() {
-        const context = await renderScreen(<ClockScreen />, {
+        const view = await renderScreen(<ClockScreen />, {
             api: createApi(),
             device: createDevice({ position: POSITION_500_M_NORTH }),
         })
         await pressButton('Take photo')
         await screen.findByText('About 500 m from Harbour Tower')
-        return context
+        return view
     }
 
     it('saves nothing until the warning is confirmed', async () => {

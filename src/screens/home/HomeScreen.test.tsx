@@ -1,4 +1,4 @@
-import { describe, expect, it, jest } from '@jest/globals'
+import { beforeEach, describe, expect, it, jest } from '@jest/globals'
 import { act, screen, userEvent } from '@testing-library/react-native'
 
 import type { NewQueueItem } from '../../services/syncQueue/enqueueItem'
@@ -17,7 +17,7 @@ import HomeScreen from './HomeScreen'
 const CLOCK_IN = buildClockInItem({ shift_id: 'shift-1' })
 
 async function renderOfflineHome(now: string, ...unsentItems: NewQueueItem[]) {
-    jest.useFakeTimers({ now: Date.parse(now) })
+    jest.setSystemTime(Date.parse(now))
     const api = new FakeApi()
         .on('GET /shifts', buildPage([buildShift()]))
         .on('GET /sites', buildPage([buildSite()]))
@@ -33,11 +33,15 @@ async function renderOfflineHome(now: string, ...unsentItems: NewQueueItem[]) {
             ]),
         )
         .on('GET /job-tasks', buildPage([buildJobTask()]))
-    const context = await renderScreen(<HomeScreen />, { api })
+    const view = await renderScreen(<HomeScreen />, { api })
     api.isOffline = true
-    await act(() => enqueueAndFlush(context.store, ...unsentItems))
-    return context
+    await act(() => enqueueAndFlush(view.store, ...unsentItems))
+    return view
 }
+
+beforeEach(() => {
+    jest.useFakeTimers()
+})
 
 describe('clocked out', () => {
     it('shows the next shift', async () => {
@@ -89,6 +93,12 @@ describe('clocked in with no signal', () => {
         expect(
             screen.getByText('No signal. 2 items saved on this phone.'),
         ).toBeOnTheScreen()
+    })
+
+    it('shows that the clock-in was on site', async () => {
+        await renderOfflineHome('2026-12-07T09:01:00Z', CLOCK_IN)
+
+        expect(screen.getByText('On site')).toBeOnTheScreen()
     })
 
     it('starts a break with one tap', async () => {

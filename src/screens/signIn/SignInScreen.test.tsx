@@ -14,11 +14,11 @@ import SignInScreen from './SignInScreen'
 
 async function submitCredentials(reply: object) {
     const api = new FakeApi().on('POST /auth/login', reply)
-    const context = await renderScreen(<SignInScreen />, { api, user: null })
+    const view = await renderScreen(<SignInScreen />, { api, user: null })
     await userEvent.paste(screen.getByLabelText('Email'), 'dan@example.com ')
     await userEvent.paste(screen.getByLabelText('Password'), 'password')
     await userEvent.press(screen.getByRole('button', { name: 'Sign in' }))
-    return context
+    return view
 }
 
 it('signs in', async () => {

@@ -1,3 +1,5 @@
+import assert from 'node:assert'
+
 import { expect, it } from '@jest/globals'
 import { act, screen, userEvent, within } from '@testing-library/react-native'
 
@@ -19,10 +21,10 @@ async function renderWithRefusedItems(...items: NewQueueItem[]) {
     const api = new FakeApi()
         .on('POST /clock-events', refusal)
         .on('POST /activity-events', refusal)
-    const context = await renderScreen(<SyncScreen />, { api })
-    await act(() => enqueueAndFlush(context.store, ...items))
+    const view = await renderScreen(<SyncScreen />, { api })
+    await act(() => enqueueAndFlush(view.store, ...items))
     api.requests.length = 0
-    return context
+    return view
 }
 
 async function answerDiscardDialog(name: string) {
@@ -82,11 +84,11 @@ it('prefills a manual entry from the refused events', async () => {
         buildClockOutItem(),
     )
 
-    for (const button of screen
-        .getAllByRole('button', { name: 'Add hours by hand' })
-        .slice(0, 1)) {
-        await userEvent.press(button)
-    }
+    const [clockInButton] = screen.getAllByRole('button', {
+        name: 'Add hours by hand',
+    })
+    assert(clockInButton)
+    await userEvent.press(clockInButton)
 
     expect(getRoute()).toMatchObject({
         pathname: '/time-entries/new',

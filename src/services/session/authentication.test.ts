@@ -1,4 +1,4 @@
-import { describe, expect, it, jest } from '@jest/globals'
+import { describe, expect, it } from '@jest/globals'
 
 import { tokenRejected } from '../../api/actions'
 import { generatedApi } from '../../api/generated'

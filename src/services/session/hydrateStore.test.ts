@@ -1,5 +1,6 @@
 import { expect, it, jest } from '@jest/globals'
 
+import { tokenRejected } from '../../api/actions'
 import { draftSaved, selectDraft } from '../../store/drafts'
 import { MAX_CACHE_BYTES } from '../../store/offline/cache'
 import {
@@ -7,12 +8,13 @@ import {
     myShiftsQuery,
     sitesQuery,
 } from '../../store/offline/clocking'
-import { selectIsSignedIn } from '../../store/session'
+import { selectExpiredUser, selectIsSignedIn } from '../../store/session'
 import { buildShift } from '../../test/builders/shifts'
 import { buildJob, buildSite } from '../../test/builders/sites'
 import {
     createTestStore,
     restartApp,
+    TEST_TOKEN,
     waitForQueries,
 } from '../../test/createTestStore'
 import { buildPage, FakeApi } from '../../test/fakeApi'
@@ -69,6 +71,15 @@ it('restores form drafts', async () => {
     const store = await restartApp(phone)
 
     expect(selectDraft(store.getState(), 'user-1/incident')).toBe('{}')
+})
+
+it('still asks for a sign-in after a 401 and a restart', async () => {
+    const phone = await createOfflinePhone()
+    phone.store.dispatch(tokenRejected(TEST_TOKEN))
+
+    const store = await restartApp(phone)
+
+    expect(selectExpiredUser(store.getState())?.id).toBe('user-1')
 })
 
 it('deletes a token that outlived a reinstall', async () => {

@@ -1,9 +1,4 @@
-import {
-    createSlice,
-    original,
-    type Draft,
-    type PayloadAction,
-} from '@reduxjs/toolkit'
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit'
 
 import type { QueueItem } from './queueItem'
 
@@ -24,11 +19,7 @@ const initialState: SyncQueueState = {
     isFlushing: false,
 }
 
-/** Reading a long queue through its Immer draft would create a proxy for every item. */
-function unwrapDraft(draft: Draft<SyncQueueState>): SyncQueueState {
-    return original(draft) ?? draft
-}
-
+// The reducers read `original(draft)`, because a draft would create a proxy for every item.
 export const syncQueueSlice = createSlice({
     name: 'syncQueue',
     initialState,
@@ -38,14 +29,14 @@ export const syncQueueSlice = createSlice({
             isFlushing: state.isFlushing,
         }),
         itemAdded: (draft, { payload }: PayloadAction<QueueItem>) => {
-            const state = unwrapDraft(draft)
+            const state = original(draft)
             return { ...state, items: state.items.concat(payload) }
         },
         itemsUpdated: (
             draft,
             { payload }: PayloadAction<readonly QueueItem[]>,
         ) => {
-            const state = unwrapDraft(draft)
+            const state = original(draft)
             const updatedItems = new Map(payload.map((item) => [item.id, item]))
             return {
                 ...state,
@@ -58,7 +49,7 @@ export const syncQueueSlice = createSlice({
             draft,
             { payload }: PayloadAction<readonly string[]>,
         ) => {
-            const state = unwrapDraft(draft)
+            const state = original(draft)
             const removedIds = new Set(payload)
             return {
                 ...state,
