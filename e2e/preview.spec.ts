@@ -1,13 +1,10 @@
 import { expect, test } from '@playwright/test'
 
-import { API_BASE_URL } from './support/addresses'
-
 test.use({ viewport: { width: 1366, height: 900 } })
 
 test('the preview panel switches between demo users', async ({ page }) => {
-    await page.addInitScript(
-        (apiBaseUrl) => localStorage.setItem('preview.apiBaseUrl', apiBaseUrl),
-        API_BASE_URL,
+    await page.addInitScript(() =>
+        localStorage.removeItem('preview.isPanelHidden'),
     )
     await page.goto('/')
     const app = page.getByTitle('Shiftpin', { exact: true }).contentFrame()

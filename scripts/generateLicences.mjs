@@ -7,13 +7,13 @@ import { readBundles, readJson } from './bundles.mjs'
 const OUTPUT_PATH = 'assets/open-source-licences.json'
 const PACKAGE_DIRECTORY_PATTERN = /^\/(.*node_modules\/(?:@[^/]+\/)?[^/]+)\//
 
-/** Joins the lines of each paragraph, so that the text wraps at a phone's width. */
-function unwrapParagraphs(text) {
+/** Returns one line for each paragraph. Hermes stores a paragraph that licences share only once. */
+function splitParagraphs(text) {
     return text
         .trim()
         .split(/\r?\n\r?\n/)
         .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
-        .join('\n\n')
+        .filter(Boolean)
 }
 
 function describePackage(directory) {
@@ -27,7 +27,7 @@ function describePackage(directory) {
     const text = filename
         ? readFileSync(path.join(directory, filename), 'utf8')
         : ''
-    return { name, licence: license, text: unwrapParagraphs(text) }
+    return { name, licence: license, paragraphs: splitParagraphs(text) }
 }
 
 const bundledDirectories = readBundles()

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { styled } from 'styled-components/native'
 
 import { ListRow } from './ListRow'
@@ -5,6 +6,7 @@ import { ListRow } from './ListRow'
 interface SwitchRowProps {
     readonly label: string
     readonly description?: string
+    readonly leading?: ReactNode
     readonly value: boolean
     readonly onChange: (value: boolean) => void
 }
@@ -13,6 +15,7 @@ interface SwitchRowProps {
 export function SwitchRow({
     label,
     description,
+    leading,
     value,
     onChange,
 }: SwitchRowProps) {
@@ -22,6 +25,7 @@ export function SwitchRow({
             aria-checked={value}
             title={label}
             description={description}
+            leading={leading}
             trailing={
                 <Track $isOn={value}>
                     <Thumb $isOn={value} />

@@ -38,7 +38,7 @@ const now = new Date().toISOString()
 const EXAMPLES_BY_FORMAT: Record<string, unknown> = {
     'date-time': now,
     date: now.slice(0, 10),
-    time: '07:00:00',
+    'time-local': '07:00:00',
     uuid: EXAMPLE_ID,
 }
 

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
 import { ListCard } from '../../components/Card'
+import { ChoiceRow } from '../../components/ChoiceRow'
+import { IconAvatar } from '../../components/IconAvatar'
 import { SwitchRow } from '../../components/SwitchRow'
 import { useDevice } from '../../context/DeviceProvider'
 import type { ColorScheme } from '../../device/system'
@@ -8,7 +10,6 @@ import { LANGUAGES, type Language } from '../../i18n/i18n'
 import { chooseLanguage } from '../../services/language'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { preferencesChanged, selectPreferences } from '../../store/preferences'
-import { ChoiceRow } from '../../components/ChoiceRow'
 
 export function DisplaySection() {
     const { t } = useTranslation()
@@ -48,6 +49,7 @@ export function DisplaySection() {
             />
             {hasWallpaperColors && (
                 <SwitchRow
+                    leading={<IconAvatar icon="palette-outline" />}
                     label={t('settings.appearance.wallpaper')}
                     description={t('settings.appearance.wallpaperHint')}
                     value={preferences.usesWallpaperColors}

@@ -34,7 +34,7 @@ export default function OpenSourceLicencesScreen() {
                     onClose={() => setSelectedPackage(null)}
                 >
                     <Text variant="bodyMedium" selectable>
-                        {selectedPackage.text ||
+                        {selectedPackage.paragraphs.join('\n\n') ||
                             t('settings.noLicenceText', {
                                 licence: selectedPackage.licence,
                             })}

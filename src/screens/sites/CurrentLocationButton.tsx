@@ -5,7 +5,9 @@ import { useDevice } from '../../context/DeviceProvider'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import type { Coordinates } from '../../device/types'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
+import { useDisclosure } from '../../hooks/useDisclosure'
 import { acquireLocationFix } from '../../services/locationFix'
+import { LocationConsentSheet } from '../tracking/LocationConsent'
 
 interface CurrentLocationButtonProps {
     readonly onLocate: (coordinates: Coordinates) => void
@@ -17,36 +19,53 @@ export function CurrentLocationButton({
     const { t } = useTranslation()
     const { location, system } = useDevice()
     const showSnackbar = useSnackbar()
+    const consentSheet = useDisclosure()
 
-    const findLocation = useAsyncAction(async () => {
-        const access = await location.requestAccess()
-        if (access !== 'granted') {
-            const openSettings =
-                access === 'servicesOff'
-                    ? system.openLocationSettings
-                    : system.openSettings
-            showSnackbar(t('sites.locationBlocked'), {
-                label: t('common.photos.openSettings'),
-                onPress: () => void openSettings(),
-            })
-            return
-        }
-        const fix = await acquireLocationFix(location)
-        if (fix) {
-            onLocate(fix)
-        } else {
-            showSnackbar(t('sites.locationNotFound'))
-        }
-    })
+    const findLocation = useAsyncAction(
+        async ({ canAsk }: { canAsk: boolean }) => {
+            const access = await location.getAccess()
+            if (access === 'undetermined' && canAsk) {
+                consentSheet.open()
+                return
+            }
+            if (access !== 'granted') {
+                const openSettings =
+                    access === 'servicesOff'
+                        ? system.openLocationSettings
+                        : system.openSettings
+                showSnackbar(t('sites.locationBlocked'), {
+                    label: t('common.photos.openSettings'),
+                    onPress: () => void openSettings(),
+                })
+                return
+            }
+            const fix = await acquireLocationFix(location)
+            if (fix) {
+                onLocate(fix)
+            } else {
+                showSnackbar(t('sites.locationNotFound'))
+            }
+        },
+    )
+
+    const handleConsentClose = () => {
+        consentSheet.close()
+        findLocation.run({ canAsk: false })
+    }
 
     return (
-        <Button
-            mode="contained-tonal"
-            icon="crosshairs-gps"
-            loading={findLocation.isRunning}
-            onPress={() => findLocation.run()}
-        >
-            {t('sites.useMyLocation')}
-        </Button>
+        <>
+            <Button
+                mode="contained-tonal"
+                icon="crosshairs-gps"
+                loading={findLocation.isRunning}
+                onPress={() => findLocation.run({ canAsk: true })}
+            >
+                {t('sites.useMyLocation')}
+            </Button>
+            {consentSheet.isOpen && (
+                <LocationConsentSheet onClose={handleConsentClose} />
+            )}
+        </>
     )
 }
