@@ -3,6 +3,7 @@ from django.utils.translation import gettext as _
 
 from shiftpin.accounts.codes import InvalidCodeError, redeem_code, require_gateway, send_code
 from shiftpin.accounts.models import CodePurpose
+from shiftpin.accounts.timing import enforce_minimum_duration
 from shiftpin.companies.models import User
 from shiftpin.core.transactions import write_transaction
 from shiftpin.notifications.live_updates import publish_resource_change
@@ -15,6 +16,7 @@ def publish_profile_change(user: User) -> None:
     )
 
 
+@enforce_minimum_duration()
 @write_transaction()
 def request_email_change(*, user: User, email: str) -> None:
     require_gateway(CodePurpose.EMAIL_CHANGE)
@@ -46,6 +48,7 @@ def save_profile_field(*, user: User, field_name: str) -> None:
     publish_profile_change(user)
 
 
+@enforce_minimum_duration()
 def confirm_email_change(*, user: User, code: str) -> None:
     user.email = redeem_code(user=user, purpose=CodePurpose.EMAIL_CHANGE, code=code)
     try:

@@ -1,5 +1,6 @@
 from shiftpin.accounts.codes import InvalidCodeError, redeem_code, require_gateway, send_code
 from shiftpin.accounts.models import CodePurpose
+from shiftpin.accounts.timing import enforce_minimum_duration
 from shiftpin.accounts.tokens import revoke_token
 from shiftpin.companies.models import User
 from shiftpin.core.transactions import write_transaction
@@ -18,12 +19,14 @@ def replace_password(*, user: User, password: str) -> None:
         revoke_token(user)
 
 
+@enforce_minimum_duration()
 def request_password_reset(*, email: str) -> None:
     require_gateway(CodePurpose.PASSWORD_RESET)
     if user := find_active_user(email):
         send_code(user=user, purpose=CodePurpose.PASSWORD_RESET, address=email)
 
 
+@enforce_minimum_duration()
 def confirm_password_reset(*, email: str, code: str, password: str) -> None:
     user = find_active_user(email)
     if user is None:

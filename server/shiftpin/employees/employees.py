@@ -1,6 +1,7 @@
 from collections.abc import Mapping
 from typing import Any
 
+from django.contrib.auth.hashers import make_password
 from django.utils.translation import gettext as _
 
 from shiftpin.accounts.passwords import replace_password
@@ -18,10 +19,8 @@ def lock_company(company: Company) -> None:
     Company.objects.select_for_update(no_key=True).get(id=company.id)
 
 
-def build_employee(*, admin: User, values: Mapping[str, Any], password: str | None = None) -> User:
-    user = User(company=admin.company, language=admin.language, **values)
-    user.set_password(password)
-    return user
+def build_employee(*, admin: User, values: Mapping[str, Any], password_hash: str) -> User:
+    return User(company=admin.company, language=admin.language, password=password_hash, **values)
 
 
 def apply_changes(*, user: User, values: Mapping[str, Any]) -> list[str]:
@@ -44,7 +43,7 @@ def enforce_admin_rules(company: Company) -> None:
 
 @write_transaction()
 def create_employee(*, admin: User, values: Mapping[str, Any], password: str | None) -> User:
-    user = build_employee(admin=admin, values=values, password=password)
+    user = build_employee(admin=admin, values=values, password_hash=make_password(password))
     user.save()
     send_invitations([user])
     return user

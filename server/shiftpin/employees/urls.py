@@ -1,8 +1,11 @@
+from django.urls import path
+
 from shiftpin.core.routers import build_router
+from shiftpin.employees.csv_import.views import EmployeeImportView
 from shiftpin.employees.views import EmployeeViewSet, LicenceViewSet
 
 router = build_router()
 router.register("employees", EmployeeViewSet, basename="employee")
 router.register("licences", LicenceViewSet)
 
-urlpatterns = router.urls
+urlpatterns = [path("employees/import", EmployeeImportView.as_view()), *router.urls]

@@ -2,7 +2,6 @@ from typing import Any
 
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.decorators import action
-from rest_framework.parsers import MultiPartParser
 from rest_framework.permissions import SAFE_METHODS
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -13,14 +12,6 @@ from shiftpin.companies.permissions import IsAdmin, IsAdminOrReadOnly
 from shiftpin.companies.users import get_request_user, lock_user
 from shiftpin.companies.views import CompanyModelViewSet
 from shiftpin.core.transactions import write_transaction
-from shiftpin.employees.csv_import.plan import build_import_plan
-from shiftpin.employees.csv_import.reader import read_table
-from shiftpin.employees.csv_import.rows import validate_rows
-from shiftpin.employees.csv_import.serializers import (
-    EmployeeImportResultSerializer,
-    EmployeeImportSerializer,
-)
-from shiftpin.employees.csv_import.storage import store_import
 from shiftpin.employees.employees import lock_company
 from shiftpin.employees.filters import EmployeeFilterSet, LicenceFilterSet
 from shiftpin.employees.models import Licence
@@ -69,22 +60,6 @@ class EmployeeViewSet(PublishChangesMixin, CompanyModelViewSet[User]):
     @action(detail=True, url_path="deactivation-preview", permission_classes=[IsAdmin])
     def get_deactivation_preview(self, request: Request, pk: str) -> Response:
         return Response(DeactivationPreviewSerializer(self.get_object()).data)
-
-    @extend_schema(request=EmployeeImportSerializer, responses=EmployeeImportResultSerializer)
-    @action(detail=False, methods=["post"], url_path="import", parser_classes=[MultiPartParser])
-    def import_employees(self, request: Request) -> Response:
-        """Add or update employees from a CSV file, matched by email address.
-
-        A dry run lists invalid rows in `errors`. Otherwise they cause a 400, and nothing is stored.
-        """
-        upload = EmployeeImportSerializer(data=request.data)
-        upload.is_valid(raise_exception=True)
-        table = read_table(upload.validated_data["file"].read())
-        rows = validate_rows(table.rows, request=request)
-        run_import = build_import_plan if upload.validated_data["dry_run"] else store_import
-        plan = run_import(rows, admin=get_request_user(request))
-        result = {"plan": plan, "ignored_columns": table.ignored_columns}
-        return Response(EmployeeImportResultSerializer(result).data)
 
 
 class LicenceViewSet(PublishChangesMixin, CompanyModelViewSet[Licence]):

@@ -17,7 +17,12 @@ def normalize_cell(cell: str) -> str:
     return " ".join(unicodedata.normalize("NFC", cell).split())
 
 
-def join_names(*, name: str, last_name: str) -> str:
+def build_full_name(*, name: str, first_name: str, last_name: str) -> str:
+    """Return an empty string unless `name` or `first_name` has a value."""
+    if first_name and last_name:
+        return f"{first_name} {last_name}"
+    if not name:
+        return first_name
     # Beside a surname column, "Name" can hold either the given name or the full name.
     includes_last_name = f" {last_name} " in f" {name} ".replace(",", " ") and name != last_name
     return name if includes_last_name else f"{name} {last_name}".strip()
@@ -31,8 +36,8 @@ def build_row_data(cell_by_column: dict[str, str]) -> dict[str, str]:
         for column, cell in cells.items()
         if column not in NAME_COLUMNS and cell.lower() not in PLACEHOLDERS
     }
-    if name := cells.get("name") or cells.get("first_name"):
-        data["name"] = join_names(name=name, last_name=cells.get("last_name", ""))
+    if name := build_full_name(**{column: cells.get(column, "") for column in NAME_COLUMNS}):
+        data["name"] = name
     return data
 
 

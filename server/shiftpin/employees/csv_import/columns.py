@@ -23,10 +23,12 @@ HEADINGS_BY_COLUMN = {
         "mobilephone",
         "cell",
         "cellphone",
+        "cellnumber",
         "movil",
         "celular",
         "phone",
         "phonenumber",
+        "phoneno",
         "telephone",
         "telefono",
     ),
@@ -36,8 +38,10 @@ HEADINGS_BY_COLUMN = {
         "employeeno",
         "employeeid",
         "staffnumber",
+        "staffno",
         "staffid",
         "payrollnumber",
+        "payrollno",
         "payrollid",
         "numerodeempleado",
     ),
@@ -47,7 +51,7 @@ HEADINGS_BY_COLUMN = {
 
 
 def normalize_heading(heading: str) -> str:
-    return re.sub(r"[\W_]", "", normalize_text(heading))
+    return re.sub(r"[\W_]", "", normalize_text(heading).replace("#", "number"))
 
 
 def find_column_indexes(cells: list[str]) -> dict[str, int]:

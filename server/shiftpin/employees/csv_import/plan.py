@@ -2,12 +2,16 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from operator import attrgetter
 
+from django.contrib.auth.hashers import make_password
 from django.db import models
 from django.utils.translation import gettext as _
 
 from shiftpin.companies.models import User
 from shiftpin.employees.csv_import.rows import EmployeeRow, RowError
 from shiftpin.employees.employees import apply_changes, build_employee
+
+# Shared by all imported users, since generating one for each row slows a large import.
+UNUSABLE_PASSWORD_HASH = make_password(None)
 
 
 class ImportAction(models.TextChoices):
@@ -48,7 +52,7 @@ class ImportPlan:
 
 def plan_row(row: EmployeeRow, *, stored_user: User | None, admin: User) -> PlannedRow:
     if stored_user is None:
-        user = build_employee(admin=admin, values=row.values)
+        user = build_employee(admin=admin, values=row.values, password_hash=UNUSABLE_PASSWORD_HASH)
         return PlannedRow(row.row_number, ImportAction.CREATE, user, list(row.values))
     changed_fields = apply_changes(user=stored_user, values=row.values)
     action = ImportAction.UPDATE if changed_fields else ImportAction.UNCHANGED

@@ -7,6 +7,7 @@ from shiftpin.employees.csv_import.plan import ImportAction, ImportPlan, build_i
 from shiftpin.employees.csv_import.rows import IMPORT_FIELDS, EmployeeRow, RowError
 from shiftpin.employees.employees import enforce_admin_rules, lock_company
 from shiftpin.employees.invitations import send_invitations
+from shiftpin.notifications.live_updates import publish_resource_change
 
 
 def build_validation_error(errors: list[RowError]) -> ValidationError:
@@ -37,4 +38,7 @@ def store_import(rows: list[EmployeeRow], *, admin: User) -> ImportPlan:
     )
     enforce_admin_rules(admin.company)
     send_invitations(new_users)
+    publish_resource_change(
+        company_id=admin.company_id, resources=["employees", "me", "licences", "sites"]
+    )
     return plan

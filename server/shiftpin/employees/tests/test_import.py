@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 import pytest
 
 from shiftpin.companies.models import User
@@ -38,6 +40,19 @@ def test_preview_stores_nothing(admin_client, admin):
     preview_file(admin_client, TWO_EMPLOYEES)
 
     assert list(User.objects.all()) == [admin]
+
+
+@pytest.mark.parametrize(("dry_run", "event_count"), [(True, 0), (False, 1)])
+def test_only_a_stored_import_publishes_a_change(
+    admin_client, django_capture_on_commit_callbacks, dry_run, event_count
+):
+    with (
+        patch("shiftpin.notifications.live_updates.broadcast_event") as broadcast_event,
+        django_capture_on_commit_callbacks(execute=True),
+    ):
+        import_file(admin_client, TWO_EMPLOYEES, dry_run=dry_run)
+
+    assert broadcast_event.call_count == event_count
 
 
 def test_second_import_changes_nothing(admin_client):

@@ -22,6 +22,8 @@ CONTENT_BY_FORMAT = {
     "title_row": "Staff, January\n\nname;email;employee_number\nZoë Lee;zoe@example.com;007",
     "separate_names": "First name,Surname,Email,Staff ID\nZoë,Lee,zoe@example.com,007",
     "full_name_and_surname": "Name,Surname,Email,Staff ID\nZoë Lee,Lee,zoe@example.com,007",
+    "number_sign": "Employee #,First name,Last name,Email\n007,Zoë,Lee,zoe@example.com",
+    "employee_initials": "Employee,Forename,Surname,Email,Staff no\nZL,Zoë,Lee,zoe@example.com,007",
     "spanish": "Nombre;Apellidos;Correo;Número de empleado\nZoë;Lee;zoe@example.com;007",
 }
 CONTENT_BY_ERROR_CODE = {
