@@ -110,6 +110,21 @@ test('an imported employee of a new company sets a password and clocks in with t
     })
 })
 
+test('dragging the radius slider past its end selects 2,000 m', async ({
+    company,
+    openApp,
+}) => {
+    const site = await company.createSite()
+    const page = await openApp(company.admin, `/sites/${site.id}/edit`)
+
+    await page.getByRole('slider', { name: 'Radius' }).hover()
+    await page.mouse.down()
+    await page.getByRole('button', { name: 'Make the circle larger' }).hover()
+    await page.mouse.up()
+
+    await expect(page.getByText(/2,?000 m radius/)).toBeVisible()
+})
+
 test('deactivation warns about an open entry and signs the employee out', async ({
     company,
     openApp,

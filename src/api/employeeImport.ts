@@ -3,13 +3,16 @@ import { baseApi, getRequestContext } from './baseApi'
 import type { EmployeeImportResult } from './generated'
 import { sendRequest, type ApiResult } from './sendRequest'
 
+// The server sends nothing while it stores up to 5,000 rows, which can exceed the default.
+const IMPORT_IDLE_TIMEOUT_MS = 60_000
+
 interface EmployeeFileRequest {
     readonly file: StoredFile
     readonly dry_run: boolean
 }
 
 /** Replaces the generated `importEmployees`, whose body is a plain object instead of FormData. */
-export const { useImportEmployeeFileMutation } = baseApi.injectEndpoints({
+export const employeeImportApi = baseApi.injectEndpoints({
     endpoints: (build) => ({
         importEmployeeFile: build.mutation<
             EmployeeImportResult,
@@ -21,7 +24,12 @@ export const { useImportEmployeeFileMutation } = baseApi.injectEndpoints({
                 body.append('dry_run', String(dry_run))
                 context.device.files.appendToForm(body, 'file', file)
                 const result = await sendRequest(
-                    { url: '/employees/import', method: 'POST', body },
+                    {
+                        url: '/employees/import',
+                        method: 'POST',
+                        body,
+                        idleTimeoutMs: IMPORT_IDLE_TIMEOUT_MS,
+                    },
                     context,
                 )
                 return result as ApiResult<EmployeeImportResult>
@@ -31,3 +39,5 @@ export const { useImportEmployeeFileMutation } = baseApi.injectEndpoints({
         }),
     }),
 })
+
+export const { useImportEmployeeFileMutation } = employeeImportApi

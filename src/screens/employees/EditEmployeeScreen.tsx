@@ -6,12 +6,15 @@ import {
     useUpdateEmployeeMutation,
 } from '../../api/generated'
 import { RecordLoader } from '../../components/RecordLoader'
+import { useInitialRecord } from '../../hooks/useInitialRecord'
+import { omitUnchangedFields } from '../../utils/omitUnchangedFields'
 import { EmployeeForm } from './EmployeeForm'
 
 export default function EditEmployeeScreen() {
     const { t } = useTranslation()
     const { id } = useLocalSearchParams<{ id: string }>()
     const employeeQuery = useGetEmployeeQuery({ id })
+    const initialEmployee = useInitialRecord(employeeQuery.currentData)
     const [updateEmployee] = useUpdateEmployeeMutation()
 
     return (
@@ -19,8 +22,14 @@ export default function EditEmployeeScreen() {
             {(employee) => (
                 <EmployeeForm
                     employee={employee}
-                    onSave={(patchedEmployeeRequest) =>
-                        updateEmployee({ id, patchedEmployeeRequest }).unwrap()
+                    onSave={(request) =>
+                        updateEmployee({
+                            id,
+                            patchedEmployeeRequest: omitUnchangedFields(
+                                request,
+                                initialEmployee,
+                            ),
+                        }).unwrap()
                     }
                 />
             )}

@@ -1,11 +1,15 @@
 import { describe, expect, it } from '@jest/globals'
-import { screen } from '@testing-library/react-native'
+import { screen, userEvent, within } from '@testing-library/react-native'
 
 import type { FormField } from '../../api/generated'
 import { buildAdmin } from '../../test/builders/accounts'
 import { buildForm } from '../../test/builders/sites'
 import { FakeApi } from '../../test/fakeApi'
-import { fillInput, pressControl } from '../../test/interactions'
+import {
+    fillInput,
+    pressControl,
+    waitForRequest,
+} from '../../test/interactions'
 import { renderScreen } from '../../test/renderScreen'
 import EditFormScreen from './EditFormScreen'
 
@@ -27,7 +31,7 @@ const FIELDS: FormField[] = [
 ]
 
 function renderBuilder() {
-    const clockForm = buildForm({ fields: FIELDS })
+    const clockForm = buildForm({ fields: FIELDS, site_ids: ['site-1'] })
     const api = new FakeApi()
         .on('GET /forms/form-1', clockForm)
         .on('PATCH /forms/form-1', clockForm)
@@ -44,6 +48,12 @@ async function saveFields(api: FakeApi) {
     return api.getRequests('PATCH /forms/form-1')[0]?.body.fields
 }
 
+async function archiveForm() {
+    await pressControl('Archive')
+    const dialog = within(await screen.findByLabelText('Archive Site check?'))
+    await userEvent.press(dialog.getByRole('button', { name: 'Archive' }))
+}
+
 describe('EditFormScreen', () => {
     it('reorders questions and keeps their keys', async () => {
         const { api } = await renderBuilder()
@@ -51,6 +61,29 @@ describe('EditFormScreen', () => {
         await pressControl('Move Question 2 up')
 
         expect(await saveFields(api)).toEqual([FIELDS[1], FIELDS[0]])
+    })
+
+    it('sends only the changed fields', async () => {
+        const { api } = await renderBuilder()
+
+        await fillInput('Form name', 'Gate check')
+        await pressControl('Save')
+
+        const { body } = await waitForRequest(api, 'PATCH /forms/form-1')
+        expect(body).toEqual({ name: 'Gate check' })
+    })
+
+    it('attaches the sites again when archiving is undone', async () => {
+        const { api } = await renderBuilder()
+        await screen.findByLabelText('Form name')
+        api.on('GET /forms/form-1', buildForm({ active: false }))
+        await archiveForm()
+
+        await pressControl('Restore')
+        await screen.findByText('Site check restored')
+
+        const { body } = await waitForRequest(api, 'PATCH /forms/form-1')
+        expect(body).toEqual({ active: true, site_ids: ['site-1'] })
     })
 
     it('removes a question', async () => {

@@ -12,6 +12,8 @@ import { RecordLoader } from '../../components/RecordLoader'
 import { useConfirmation } from '../../context/ConfirmationProvider'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
+import { useInitialRecord } from '../../hooks/useInitialRecord'
+import { omitUnchangedFields } from '../../utils/omitUnchangedFields'
 import { LicenceForm } from './LicenceForm'
 
 export default function EditLicenceScreen() {
@@ -20,6 +22,7 @@ export default function EditLicenceScreen() {
     const requestConfirmation = useConfirmation()
     const showSnackbar = useSnackbar()
     const licenceQuery = useGetLicenceQuery({ id })
+    const initialLicence = useInitialRecord(licenceQuery.currentData)
     const [updateLicence] = useUpdateLicenceMutation()
     const [deleteLicence] = useDeleteLicenceMutation()
 
@@ -49,8 +52,14 @@ export default function EditLicenceScreen() {
                             onPress={confirmDeletion.run}
                         />
                     }
-                    onSave={(patchedLicenceRequest) =>
-                        updateLicence({ id, patchedLicenceRequest }).unwrap()
+                    onSave={(request) =>
+                        updateLicence({
+                            id,
+                            patchedLicenceRequest: omitUnchangedFields(
+                                request,
+                                initialLicence,
+                            ),
+                        }).unwrap()
                     }
                 />
             )}

@@ -47,12 +47,7 @@ export function LicenceForm({ licence, actions, onSave }: LicenceFormProps) {
         scan,
         ...values
     }: z.infer<typeof licenceSchema>) => {
-        const scanId = scan?.file_id ?? null
-        // A request may name only the caller's uploads, and another admin may have added the scan.
-        await onSave({
-            ...values,
-            scan_id: scanId === licence.scan_id ? undefined : scanId,
-        })
+        await onSave({ ...values, scan_id: scan?.file_id ?? null })
         showSnackbar(t('licences.saved'))
     }
 

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next'
 
 import { useGetSiteQuery, useUpdateSiteMutation } from '../../api/generated'
 import { RecordLoader } from '../../components/RecordLoader'
+import { useInitialRecord } from '../../hooks/useInitialRecord'
+import { omitUnchangedFields } from '../../utils/omitUnchangedFields'
 import { SiteForm } from './SiteForm'
 
 export default function EditSiteScreen() {
     const { t } = useTranslation()
     const { id } = useLocalSearchParams<{ id: string }>()
     const siteQuery = useGetSiteQuery({ id })
+    const initialSite = useInitialRecord(siteQuery.currentData)
     const [updateSite] = useUpdateSiteMutation()
 
     return (
@@ -16,8 +19,14 @@ export default function EditSiteScreen() {
             {(site) => (
                 <SiteForm
                     site={site}
-                    onSave={(patchedSiteRequest) =>
-                        updateSite({ id, patchedSiteRequest }).unwrap()
+                    onSave={(request) =>
+                        updateSite({
+                            id,
+                            patchedSiteRequest: omitUnchangedFields(
+                                request,
+                                initialSite,
+                            ),
+                        }).unwrap()
                     }
                 />
             )}

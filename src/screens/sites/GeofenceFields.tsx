@@ -2,6 +2,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { TextField } from '../../components/form/TextField'
+import { IconText } from '../../components/IconText'
 import SiteMap from '../../components/SiteMap'
 import type { Coordinates } from '../../device/types'
 import { parseCoordinates, toCoordinatesText } from './coordinates'
@@ -37,6 +38,12 @@ export function GeofenceFields({ form }: GeofenceFieldsProps) {
                 height={MAP_HEIGHT}
                 onPick={setCentre}
             />
+            {!centre && (
+                <IconText
+                    icon="map-marker-plus-outline"
+                    text={t('sites.noCentre')}
+                />
+            )}
             <RadiusField
                 control={control}
                 name="radius_m"

@@ -8,7 +8,7 @@ const LINK_PATTERNS = [
 // O is west in Spanish.
 const HEMISPHERE_PAIR_PATTERN = /^(\d[^A-Z]*[NS])[\s,;]*(\d[^A-Z]*[EWO])$/
 const NUMBER_PATTERN = /\d+(\.\d+)?/g
-const DECIMAL_DEGREES_PATTERN = /^[+-]?\d+(\.\d+)?$/
+const DECIMAL_DEGREES_PATTERN = /^[+-]?\d+(\.\d+)?°?$/
 
 function splitPair(text: string): string[] {
     for (const pattern of [...LINK_PATTERNS, HEMISPHERE_PAIR_PATTERN]) {
@@ -24,7 +24,11 @@ function splitPair(text: string): string[] {
 /** Returns the signed degrees of "-0.12", "0.12° W" or "0°07'12"W", or else NaN. */
 function parseDegrees(text: string): number {
     if (!/[NSEWO]$/.test(text)) {
-        return DECIMAL_DEGREES_PATTERN.test(text) ? Number(text) : NaN
+        return DECIMAL_DEGREES_PATTERN.test(text) ? parseFloat(text) : NaN
+    }
+    // A minus sign together with a hemisphere is ambiguous.
+    if (text.startsWith('-')) {
+        return NaN
     }
     const [degrees = NaN, minutes = 0, seconds = 0] =
         text.match(NUMBER_PATTERN)?.map(Number) ?? []

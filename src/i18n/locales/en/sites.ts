@@ -11,6 +11,7 @@ export const sites = {
             'Add the places where people work, so that they can clock in there.',
     },
     name: 'Site name',
+    noCentre: 'Choose the centre of the site',
     coordinates: 'Coordinates',
     coordinatesHelp: 'Tap the map, or type or paste coordinates.',
     invalidCoordinates:

@@ -13,6 +13,7 @@ export const sites: Translations['sites'] = {
             'Añade los lugares de trabajo para que se pueda fichar en ellos.',
     },
     name: 'Nombre del sitio',
+    noCentre: 'Elige el punto central',
     coordinates: 'Coordenadas',
     coordinatesHelp: 'Toca el mapa, o escribe o pega coordenadas.',
     invalidCoordinates:
