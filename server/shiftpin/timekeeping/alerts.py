@@ -135,9 +135,9 @@ def annotate_resolved(alerts: QuerySet[Alert]) -> QuerySet[Alert]:
     """Add `resolved`: the clock-in or clock-out that a missed_clock alert awaited now exists."""
     entries = TimeEntry.objects.counted()
     entries_naming_shift = entries.filter(shift=OuterRef("shift"))
-    entries_overlapping_shift = entries.filter(
-        user=OuterRef("user"), start__lt=OuterRef("shift__end")
-    ).ending_after(OuterRef("shift__start"))
+    entries_overlapping_shift = entries.overlapping(
+        user_id=OuterRef("user"), start=OuterRef("shift__start"), end=OuterRef("shift__end")
+    )
     return alerts.annotate(
         resolved=Case(
             When(~Q(kind=AlertKind.MISSED_CLOCK), then=False),

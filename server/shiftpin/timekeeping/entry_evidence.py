@@ -34,9 +34,8 @@ def measure_punctuality(entry: TimeEntry) -> tuple[int, int]:
     if shift is None:
         return 0, 0
     other_starts = list(
-        TimeEntry.objects.filter(user_id=entry.user_id, start__lt=shift.end)
-        .counted()
-        .ending_after(shift.start)
+        TimeEntry.objects.counted()
+        .overlapping(user_id=entry.user_id, start=shift.start, end=shift.end)
         .values_list("start", flat=True)
     )
     late_minutes = early_leave_minutes = 0

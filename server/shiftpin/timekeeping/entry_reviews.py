@@ -119,12 +119,14 @@ def approve_time_entries(
     *, expected_updated_at_by_id: Mapping[UUID, datetime], reviewer: User
 ) -> BulkApprovalResult:
     """Approve each submitted entry that is unchanged, and report the others."""
-    # Filtering through the site keeps SQLite on the primary key, off the company's whole history.
-    entries = TimeEntry.objects.filter(
-        id__in=expected_updated_at_by_id, site__company_id=reviewer.company_id
-    )
-    lock_users(entries.values_list("user_id", flat=True))
-    entries_by_id = {entry.id: entry for entry in entries.select_related("site", "job", "task")}
+    entries = TimeEntry.objects.filter(id__in=expected_updated_at_by_id)
+    lock_users(entries.filter(company=reviewer.company).values_list("user_id", flat=True))
+    entries_by_id = {
+        entry.id: entry
+        for entry in entries.select_related("site", "job", "task")
+        # In SQL, this condition makes SQLite scan the company's history instead of the ids.
+        if entry.company_id == reviewer.company_id
+    }
 
     approved_entries = []
     skipped_entries = []

@@ -1,5 +1,6 @@
 from datetime import datetime
 from typing import Self
+from uuid import UUID
 
 from django.db import models
 from django.db.models import F, Q
@@ -46,8 +47,16 @@ class TimeEntryQuerySet(models.QuerySet["TimeEntry"]):
         """Return the entries that count for totals and for overlap."""
         return self.exclude(status=TimeEntryStatus.REJECTED)
 
-    def ending_after(self, instant: datetime | models.OuterRef) -> Self:
-        return self.filter(Q(end__isnull=True) | Q(end__gt=instant))
+    def overlapping(
+        self,
+        *,
+        user_id: UUID | models.OuterRef,
+        start: datetime | models.OuterRef,
+        end: datetime | models.OuterRef,
+    ) -> Self:
+        # SQLite uses the (user, end) index for an OR only if each side names the user.
+        is_open = Q(user_id=user_id, end__isnull=True)
+        return self.filter(is_open | Q(user_id=user_id, end__gt=start), start__lt=end)
 
 
 class TimeEntry(FlaggedModel, JobAndTaskModel):
@@ -56,12 +65,10 @@ class TimeEntry(FlaggedModel, JobAndTaskModel):
     user = models.ForeignKey(User, models.PROTECT, related_name="time_entries", db_index=False)
     site = models.ForeignKey(Site, models.PROTECT, related_name="+", db_index=False)
     shift = models.ForeignKey(Shift, models.PROTECT, null=True, related_name="time_entries")
-    in_event = models.ForeignKey(
-        "ClockEvent", models.PROTECT, null=True, related_name="+", db_index=False
-    )
-    out_event = models.ForeignKey(
-        "ClockEvent", models.PROTECT, null=True, related_name="+", db_index=False
-    )
+    # An entry is inserted before its in_event. SQLite then searches every column that refers to
+    # a ClockEvent, so without these two indexes each clock-in would scan the whole table.
+    in_event = models.ForeignKey("ClockEvent", models.PROTECT, null=True, related_name="+")
+    out_event = models.ForeignKey("ClockEvent", models.PROTECT, null=True, related_name="+")
     start = models.DateTimeField()
     end = models.DateTimeField(null=True)
     work_date = models.DateField()
@@ -163,7 +170,7 @@ class ClockEvent(FlaggedModel, JobAndTaskModel):
     class Meta:
         indexes = (
             models.Index(
-                fields=["company", "at"],
+                fields=["company", "at", "id"],
                 condition=Q(time_entry__isnull=True),
                 name="clock_event_refused",
             ),
@@ -268,6 +275,10 @@ class Alert(CompanyModel):
             models.UniqueConstraint(fields=["kind", "cause_id"], name="alert_one_per_cause"),
         )
         indexes = (
-            models.Index(fields=["company", "at"]),
-            models.Index(fields=["company", "at"], condition=Q(read=False), name="alert_unread"),
+            models.Index(fields=["company", "at", "id"]),
+            models.Index(
+                fields=["company", "at", "id"], condition=Q(read=False), name="alert_unread"
+            ),
+            # For a count, SQLite prefers the narrowest index, even one that covers read alerts.
+            models.Index(fields=["company"], condition=Q(read=False), name="alert_unread_count"),
         )

@@ -8,9 +8,8 @@ from shiftpin.timekeeping.models import TimeEntry
 def find_overlapping_entry(entry: TimeEntry, *, end: datetime) -> TimeEntry | None:
     """Return the user's earliest other counted entry that overlaps [entry.start, end)."""
     overlapping_entries = (
-        TimeEntry.objects.filter(user_id=entry.user_id, start__lt=end)
-        .counted()
-        .ending_after(entry.start)
+        TimeEntry.objects.counted()
+        .overlapping(user_id=entry.user_id, start=entry.start, end=end)
         .exclude(id=entry.id)
         .exclude(end=F("start"))
     )
