@@ -171,7 +171,7 @@ test(
 
         await page.goto('/combined-reports')
         await page.getByRole('button', { name: 'Combine 10 reports' }).click()
-        await expect(page.getByText('Nothing new to combine')).toBeVisible({
+        await expect(page.getByText('Share PDF')).toBeVisible({
             timeout: 300_000,
         })
 

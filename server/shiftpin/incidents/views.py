@@ -37,7 +37,7 @@ class IncidentViewSet(
 ):
     queryset = Incident.objects.select_related(
         "site", "reporter", "status_changed_by"
-    ).prefetch_related("photo_links__file")
+    ).prefetch_related("photo_links")
     serializer_class = IncidentSerializer
     filterset_class = IncidentFilterSet
     ordering = ("-at",)

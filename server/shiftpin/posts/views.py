@@ -46,9 +46,7 @@ class PostFilterSet(DateRangeFilterSet):
 
 
 class PostViewSet(PublishChangesMixin, CompanyModelViewSet[Post]):
-    queryset = Post.objects.select_related("site", "author").prefetch_related(
-        "attachment_links__file"
-    )
+    queryset = Post.objects.select_related("site", "author").prefetch_related("attachment_links")
     serializer_class = PostSerializer
     permission_classes = (IsAdminOrReadOnly,)
     filterset_class = PostFilterSet

@@ -27,7 +27,7 @@ from shiftpin.reports.serializers import (
 from shiftpin.reports.subcontractors import find_missing_subcontractors
 from shiftpin.sites.models import Site
 
-DAILY_REPORTS = DailyReport.objects.select_related("site").prefetch_related("photo_links__file")
+DAILY_REPORTS = DailyReport.objects.select_related("site").prefetch_related("photo_links")
 COMBINED_REPORTS = CombinedReport.objects.select_related("site", "created_by").prefetch_related(
     Prefetch("reports", DAILY_REPORTS)
 )

@@ -35,8 +35,8 @@ function renderAsAdmin(
 }
 
 async function renderFilledPostForm() {
-    const result = await renderAsAdmin(<NewPostScreen />)
-    result.device.documents.pickDocument.mockResolvedValue({
+    const view = await renderAsAdmin(<NewPostScreen />)
+    view.device.documents.pickDocument.mockResolvedValue({
         uri: 'file:///cache/plan.pdf',
         name: 'plan.pdf',
         mimeType: 'application/pdf',
@@ -44,7 +44,7 @@ async function renderFilledPostForm() {
     })
     await userEvent.paste(screen.getByLabelText('Title'), 'Ladders')
     await userEvent.paste(screen.getByLabelText('Text'), 'Tie them.')
-    return result
+    return view
 }
 
 describe('NewPostScreen', () => {

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import {
     useCreateCombinedReportMutation,
     useGetCombineStatusQuery,
+    type CombineStatus,
 } from '../../api/generated'
 import { Button } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
@@ -25,7 +26,7 @@ import { useShareCombinedReport } from './useShareCombinedReport'
 interface CombineButtonProps {
     readonly siteId: string
     readonly date: string
-    readonly reportCount: number
+    readonly status: CombineStatus
 }
 
 function SitePicker({ siteId }: Readonly<{ siteId: string }>) {
@@ -56,29 +57,41 @@ function SitePicker({ siteId }: Readonly<{ siteId: string }>) {
     )
 }
 
-function CombineButton({ siteId, date, reportCount }: CombineButtonProps) {
+/** Combines the new reports and shares the result; with none new, it shares the latest result. */
+function CombineButton({ siteId, date, status }: CombineButtonProps) {
     const { t } = useTranslation()
     const [createCombinedReport] = useCreateCombinedReportMutation()
     const shareCombinedReport = useShareCombinedReport()
-    const combineReports = useAsyncAction(async () => {
-        const combinedReport = await createCombinedReport({
+    const newReportCount = status.reports.filter(
+        (report) => report.combined_into_id === null,
+    ).length
+    const finishedReport =
+        newReportCount === 0 ? status.combined_reports.at(-1) : undefined
+
+    const combineReports = () =>
+        createCombinedReport({
             combinedReportRequest: { id: randomUUID(), site_id: siteId, date },
         }).unwrap()
-        await shareCombinedReport(combinedReport)
-    })
-    const { isRunning } = combineReports
+    const sharePdf = useAsyncAction(async () =>
+        shareCombinedReport(finishedReport ?? (await combineReports())),
+    )
+    const label = finishedReport
+        ? t('reports.pdf.share')
+        : t('reports.combine.action', { count: newReportCount })
 
     return (
         <Button
             mode="contained"
-            icon="file-multiple-outline"
-            loading={isRunning}
-            disabled={reportCount === 0 && !isRunning}
-            onPress={() => combineReports.run()}
+            icon={
+                finishedReport
+                    ? 'share-variant-outline'
+                    : 'file-multiple-outline'
+            }
+            loading={sharePdf.isRunning}
+            disabled={status.reports.length === 0}
+            onPress={() => sharePdf.run()}
         >
-            {isRunning
-                ? t('reports.combine.building')
-                : t('reports.combine.action', { count: reportCount })}
+            {sharePdf.isRunning ? t('reports.combine.building') : label}
         </Button>
     )
 }
@@ -92,9 +105,6 @@ export default function CombineScreen() {
     const { date } = period
     const statusQuery = useGetCombineStatusQuery(
         siteId ? { siteId, date } : skipToken,
-    )
-    const newReports = statusQuery.currentData?.reports.filter(
-        (report) => report.combined_into_id === null,
     )
 
     if (!siteId) {
@@ -112,11 +122,11 @@ export default function CombineScreen() {
         <Screen
             title={t('reports.combine.title')}
             footer={
-                newReports && (
+                statusQuery.currentData && (
                     <CombineButton
                         siteId={siteId}
                         date={date}
-                        reportCount={newReports.length}
+                        status={statusQuery.currentData}
                     />
                 )
             }

@@ -25,7 +25,8 @@ function useLocalReports(): MergedDailyReport[] {
         isUnsent: item.syncState === 'pending',
         localFiles: item.files,
     }))
-    return mergeById([storedReports, queuedReports.reverse()])
+    queuedReports.reverse()
+    return mergeById([storedReports, queuedReports])
 }
 
 export function useDailyReports(siteId: string | undefined) {

@@ -5,7 +5,9 @@ import { html } from './html'
 
 describe('html', () => {
     it('escapes an interpolated string', () => {
-        expect(html`${`<img src="x" alt='&'>`}`.toString()).toBe(
+        const text = `<img src="x" alt='&'>`
+
+        expect(html`${text}`.toString()).toBe(
             '&lt;img src=&quot;x&quot; alt=&#39;&amp;&#39;&gt;',
         )
     })

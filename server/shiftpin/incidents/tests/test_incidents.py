@@ -4,8 +4,9 @@ import pytest
 
 from shiftpin.companies.tests.clients import get_error
 from shiftpin.companies.tests.factories import AdminFactory
-from shiftpin.incidents.models import Incident
+from shiftpin.incidents.models import Incident, IncidentPhoto
 from shiftpin.incidents.tests.factories import IncidentFactory
+from shiftpin.media.models import MediaFile
 from shiftpin.media.tests.factories import MediaFileFactory
 from shiftpin.sites.tests.factories import SiteFactory
 
@@ -163,3 +164,18 @@ def test_list_filters(admin_client, employee, field_name):
     incident_ids = list_ids(admin_client, **{field_name: getattr(incident, field_name)})
 
     assert incident_ids == [str(incident.id)]
+
+
+def test_page_can_hold_more_than_1000_photos(employee, employee_client, site):
+    incidents = IncidentFactory.create_batch(51, reporter=employee, site=site)
+    photos = MediaFile.objects.bulk_create(
+        MediaFile(company=site.company, uploader=employee, size_bytes=0) for _ in range(1020)
+    )
+    IncidentPhoto.objects.bulk_create(
+        IncidentPhoto(incident=incidents[index // 20], file=photo, position=index % 20)
+        for index, photo in enumerate(photos)
+    )
+
+    rows = employee_client.get("/incidents").json()["results"]
+
+    assert sum(len(row["photo_ids"]) for row in rows) == 1020

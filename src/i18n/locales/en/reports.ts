@@ -43,7 +43,7 @@ export const reports = {
         title: 'Combine reports',
         description: 'One PDF of your subcontractors’ reports',
         ready: 'Ready: {{site}}, {{date}}',
-        action_zero: 'Nothing new to combine',
+        action_zero: 'No reports to combine',
         action_one: 'Combine {{count}} report',
         action_other: 'Combine {{count}} reports',
         building: 'Making the PDF',

@@ -45,7 +45,7 @@ export const reports: Translations['reports'] = {
         title: 'Combinar informes',
         description: 'Un solo PDF con los informes de tus subcontratistas',
         ready: 'Listo: {{site}}, {{date}}',
-        action_zero: 'No hay nada nuevo que combinar',
+        action_zero: 'No hay informes que combinar',
         action_one: 'Combinar {{count}} informe',
         action_other: 'Combinar {{count}} informes',
         building: 'Creando el PDF',
