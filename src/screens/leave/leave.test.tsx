@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals'
-import { fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { screen, userEvent } from '@testing-library/react-native'
 
 import { buildAdmin } from '../../test/builders/accounts'
 import { buildLeaveRequest } from '../../test/builders/leaveRequests'
@@ -11,7 +11,7 @@ import NewLeaveRequestScreen from './NewLeaveRequestScreen'
 
 async function pickDate(fieldName: RegExp, date: string) {
     await userEvent.press(screen.getByRole('button', { name: fieldName }))
-    await fireEvent.changeText(screen.getByTestId('date-time-picker'), date)
+    await userEvent.paste(screen.getByTestId('date-time-picker'), date)
 }
 
 beforeEach(() => {

@@ -5,6 +5,7 @@ import type { Shift } from '../../api/generated'
 import { buildAdmin, buildCompany } from '../../test/builders/accounts'
 import { buildShift } from '../../test/builders/shifts'
 import { buildPage, FakeApi } from '../../test/fakeApi'
+import { pressControl } from '../../test/interactions'
 import { renderScreen } from '../../test/renderScreen'
 import ScheduleScreen from './ScheduleScreen'
 
@@ -16,10 +17,6 @@ const NIGHT_SHIFT = buildShift({
 
 function createApi(shifts: readonly Shift[]) {
     return new FakeApi().on('GET /shifts', buildPage(shifts))
-}
-
-async function pressButton(name: string) {
-    await userEvent.press(await screen.findByRole('button', { name }))
 }
 
 beforeEach(() => {
@@ -69,7 +66,7 @@ describe('an employee', () => {
         await renderScreen(<ScheduleScreen />, { api })
         api.isOffline = true
 
-        await pressButton('Next week')
+        await pressControl('Next week')
 
         expect(await screen.findByText('9:00 AM – 12:00 PM')).toBeOnTheScreen()
     })
@@ -78,8 +75,8 @@ describe('an employee', () => {
         const { api } = await renderScreen(<ScheduleScreen />)
         api.isOffline = true
 
-        await pressButton('Previous week')
-        await pressButton('Previous week')
+        await pressControl('Previous week')
+        await pressControl('Previous week')
 
         expect(
             await screen.findByRole('button', { name: 'Retry' }),
@@ -143,7 +140,7 @@ describe('an admin', () => {
         ]
         await renderScreen(<ScheduleScreen />, { user, api: createApi(drafts) })
 
-        await pressButton('Publish')
+        await pressControl('Publish')
 
         expect(
             await screen.findByText(
@@ -159,8 +156,8 @@ describe('an admin', () => {
         })
         await renderScreen(<ScheduleScreen />, { user, api })
 
-        await pressButton('Copy the week before')
-        await pressButton('Copy shifts')
+        await pressControl('Copy the week before')
+        await pressControl('Copy shifts')
 
         await screen.findByText('1 shift copied as a draft')
         expect(api.getRequests('POST /shifts/copy-week')).toMatchObject([
@@ -180,8 +177,8 @@ describe('an admin', () => {
         })
         await renderScreen(<ScheduleScreen />, { user, api })
 
-        await pressButton('Copy week')
-        await pressButton('Copy shifts')
+        await pressControl('Copy week')
+        await pressControl('Copy shifts')
 
         expect(
             await screen.findByText('Already has a shift at that time'),

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router'
+import { useState } from 'react'
 import { FormProvider, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
@@ -18,6 +19,7 @@ import { useSnackbar } from '../../../context/SnackbarProvider'
 import { useCompany } from '../../../hooks/useCompany'
 import { useEmployeeOptions } from '../../../hooks/useOptions'
 import { toLocalDate, toLocalTime } from '../../../utils/dates'
+import { omitUnchangedFields } from '../../../utils/omitUnchangedFields'
 import { ShiftFields } from './ShiftFields'
 import { calculateShiftInterval, shiftFieldsSchema } from './shiftForm'
 
@@ -37,7 +39,7 @@ function EditShiftForm({ shift }: EditShiftFormProps) {
     const employeeOptions = useEmployeeOptions(shift.user_id)
     const [updateShift] = useUpdateShiftMutation()
 
-    const form = useValidatedForm(editShiftSchema, {
+    const [initialValues] = useState({
         user_id: shift.user_id,
         date: toLocalDate(shift.start, timezone),
         start_time: toLocalTime(shift.start, timezone),
@@ -47,22 +49,21 @@ function EditShiftForm({ shift }: EditShiftFormProps) {
         reminder_min: shift.reminder_min,
         note: shift.note,
     })
+    const form = useValidatedForm(editShiftSchema, initialValues)
     const [userId, selectedDate] = useWatch({
         control: form.control,
         name: ['user_id', 'date'],
     })
 
-    const saveShift = async ({
-        date,
-        start_time,
-        end_time,
-        ...fields
-    }: z.infer<typeof editShiftSchema>) => {
-        const interval = calculateShiftInterval(
-            date,
-            { start_time, end_time },
-            timezone,
+    const saveShift = async (values: z.infer<typeof editShiftSchema>) => {
+        const { date, start_time, end_time, ...fields } = omitUnchangedFields(
+            values,
+            initialValues,
         )
+        const interval =
+            date || start_time || end_time
+                ? calculateShiftInterval(values.date, values, timezone)
+                : {}
         const savedShift = await updateShift({
             id: shift.id,
             patchedShiftRequest: { ...fields, ...interval },

@@ -1,5 +1,5 @@
 import { beforeEach, expect, it, jest } from '@jest/globals'
-import { fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { screen, userEvent } from '@testing-library/react-native'
 
 import { buildAdmin } from '../../../test/builders/accounts'
 import { buildShift } from '../../../test/builders/shifts'
@@ -31,7 +31,7 @@ it('says that an end time before the start time is on the next day', async () =>
     await renderScreen(<NewShiftScreen />, { user: buildAdmin() })
 
     await userEvent.press(screen.getByRole('button', { name: /^End/ }))
-    await fireEvent.changeText(screen.getByTestId('date-time-picker'), '06:00')
+    await userEvent.paste(screen.getByTestId('date-time-picker'), '06:00')
 
     expect(
         await screen.findByText('This shift ends the next day.'),
@@ -76,4 +76,25 @@ it('drops the job when the site changes', async () => {
     expect(api.getRequests('PATCH /shifts/shift-1')).toMatchObject([
         { body: { site_id: 'site-2', job_id: null } },
     ])
+})
+
+it('sends only the times when only the end time was changed', async () => {
+    const api = new FakeApi()
+        .on('GET /shifts/shift-1', buildShift())
+        .on('PATCH /shifts/shift-1', buildShift())
+    await renderScreen(<EditShiftScreen />, {
+        api,
+        user: buildAdmin(),
+        params: { id: 'shift-1' },
+    })
+
+    await userEvent.press(await screen.findByRole('button', { name: /^End/ }))
+    await userEvent.paste(screen.getByTestId('date-time-picker'), '02:00')
+    await userEvent.press(screen.getByRole('button', { name: 'Save' }))
+
+    await screen.findByText('Shift saved')
+    expect(api.getRequests('PATCH /shifts/shift-1')[0]?.body).toEqual({
+        start: '2026-12-07T09:00:00.000Z',
+        end: '2026-12-08T02:00:00.000Z',
+    })
 })
