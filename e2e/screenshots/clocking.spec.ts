@@ -83,7 +83,7 @@ test('job choice, the geofence warning and missing access', async ({
     await captureScreen(page, 'clock-site-form')
 
     await updatePhone(page, { cameraPermission: 'denied' })
-    await page.reload()
+    await page.goto('/clock')
     await expect(page.getByText('Camera access is off')).toBeVisible()
     await captureScreen(page, 'clock-blocked')
 })

@@ -82,7 +82,7 @@ const Header = styled(Appbar.Header)`
 const Status = styled.View`
     flex-direction: row;
     justify-content: center;
-    padding: 0px ${({ theme }) => theme.spacing.lg}px;
+    padding: ${({ theme }) => theme.spacing.md}px;
 `
 
 const Controls = styled(Column)`

@@ -15,6 +15,8 @@ import type { ClockState } from '../../store/clockState'
 import { useAppDispatch } from '../../store/hooks'
 import { ClockButton } from './ClockCardParts'
 
+const DOUBLE_TAP_INTERVAL_MS = 700
+
 interface ActivityButtonsProps {
     readonly clockState: ClockState
 }
@@ -39,6 +41,14 @@ function listJobOptions(job: JobWithTasks, noTaskLabel: string) {
     ]
 }
 
+function hasJustEndedBreak({ start, activityStart }: ClockState): boolean {
+    return (
+        activityStart !== start &&
+        Math.abs(Date.now() - Date.parse(activityStart)) <
+            DOUBLE_TAP_INTERVAL_MS
+    )
+}
+
 export function ActivityButtons({ clockState }: ActivityButtonsProps) {
     const { t } = useTranslation()
     const { haptics } = useDevice()
@@ -58,6 +68,16 @@ export function ActivityButtons({ clockState }: ActivityButtonsProps) {
         },
     ).run
 
+    const startBreak = () => {
+        // This button replaces End break, so a double tap there would start another unpaid break.
+        if (!hasJustEndedBreak(clockState)) {
+            recordActivity({ kind: 'break' }, t('home.activity.breakStarted'))
+        }
+    }
+
+    const endBreak = () =>
+        recordActivity({ kind: 'work' }, t('home.activity.breakEnded'))
+
     const switchTask = (value: string | null) => {
         const option = options.find((candidate) => candidate.value === value)
         if (option && value !== currentValue) {
@@ -74,12 +94,7 @@ export function ActivityButtons({ clockState }: ActivityButtonsProps) {
             <ClockButton
                 icon="play-outline"
                 label={t('home.activity.endBreak')}
-                onPress={() =>
-                    recordActivity(
-                        { kind: 'work' },
-                        t('home.activity.breakEnded'),
-                    )
-                }
+                onPress={toggleBreak}
             />
         )
     }
@@ -90,12 +105,7 @@ export function ActivityButtons({ clockState }: ActivityButtonsProps) {
                     compact
                     mode="contained-tonal"
                     icon="coffee-outline"
-                    onPress={() =>
-                        recordActivity(
-                            { kind: 'break' },
-                            t('home.activity.breakStarted'),
-                        )
-                    }
+                    onPress={toggleBreak}
                 >
                     {t('home.activity.startBreak')}
                 </Button>

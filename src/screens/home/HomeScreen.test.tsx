@@ -127,6 +127,21 @@ describe('clocked in with no signal', () => {
         ).toBeOnTheScreen()
     })
 
+    it('does not start another break on a double tap of End break', async () => {
+        await renderOfflineHome(
+            '2026-12-07T12:30:00Z',
+            CLOCK_IN,
+            buildActivityItem(),
+        )
+
+        await userEvent.press(screen.getByRole('button', { name: 'End break' }))
+        await userEvent.press(
+            await screen.findByRole('button', { name: 'Start break' }),
+        )
+
+        expect(screen.queryByText('On break')).not.toBeOnTheScreen()
+    })
+
     it('switches task', async () => {
         await renderOfflineHome('2026-12-07T10:00:00Z', CLOCK_IN)
 

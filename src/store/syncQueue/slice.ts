@@ -30,7 +30,7 @@ export const syncQueueSlice = createSlice({
         }),
         itemAdded: (draft, { payload }: PayloadAction<QueueItem>) => {
             const state = original(draft)
-            return { ...state, items: state.items.concat(payload) }
+            return { ...state, items: [...state.items, payload] }
         },
         itemsUpdated: (
             draft,
