@@ -94,7 +94,7 @@ export function ActivityButtons({ clockState }: ActivityButtonsProps) {
             <ClockButton
                 icon="play-outline"
                 label={t('home.activity.endBreak')}
-                onPress={toggleBreak}
+                onPress={endBreak}
             />
         )
     }
@@ -105,7 +105,7 @@ export function ActivityButtons({ clockState }: ActivityButtonsProps) {
                     compact
                     mode="contained-tonal"
                     icon="coffee-outline"
-                    onPress={toggleBreak}
+                    onPress={startBreak}
                 >
                     {t('home.activity.startBreak')}
                 </Button>
