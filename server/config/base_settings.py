@@ -1,5 +1,6 @@
 """Settings that production (`config.settings`) and development (`dev.settings`) share."""
 
+import zoneinfo
 from pathlib import Path
 from typing import Any
 
@@ -8,6 +9,9 @@ import environ
 
 # Lets classes that are generic only in the type stubs take type arguments at run time.
 django_stubs_ext.monkeypatch()
+
+# Time zone rules come from the locked tzdata package, since the host's can be years old.
+zoneinfo.reset_tzpath([])
 
 env = environ.Env()
 

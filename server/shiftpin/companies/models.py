@@ -16,8 +16,8 @@ from shiftpin.core.text import normalize_text
 
 @cache
 def get_timezone_names() -> set[str]:
-    # These two files are in the system's zone directory, but phones do not know them.
-    return available_timezones() - {"localtime", "Factory"}
+    # "Factory" is a placeholder in the time zone database, which phones do not know.
+    return available_timezones() - {"Factory"}
 
 
 def validate_timezone(name: str) -> None:

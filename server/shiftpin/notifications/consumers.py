@@ -104,6 +104,9 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         await self.verify_session()
         if self.user is None:
             return
+        if self.user.is_admin:
+            users = User.objects.filter(company_id=self.user.company_id, active=True)
+            self.change_batcher.visible_user_count = await users.acount()
         await self.send_json({"type": "ready"})
         notifications = await database_sync_to_async(list_unacknowledged_notifications)(self.user)
         for notification in notifications:

@@ -57,3 +57,9 @@ def test_formatted_datetime_uses_the_language_at_rendering():
 
     with translation.override("es"):
         assert str(text).lower() == "lun 7 dic 09:00"
+
+
+def test_zone_rules_include_the_changes_of_2026():
+    instant = combine_local(date(2027, 1, 15), time(9), ZoneInfo("America/Vancouver"))
+
+    assert instant == datetime.fromisoformat("2027-01-15T16:00Z")
