@@ -18,10 +18,18 @@ def is_running_backwards(event: ActivityEvent, *, entry: TimeEntry) -> bool:
     return event.at < entry.start or entry.activity_events.filter(at__gt=event.at).exists()
 
 
-def is_contradicting_entry(event: ActivityEvent, *, entry: TimeEntry, end: datetime) -> bool:
-    """Return whether event lies outside a closed entry, or shows a break that it leaves out."""
+def is_contradicting_entry(
+    event: ActivityEvent, *, entry: TimeEntry, end: datetime, previous_break_minutes: int
+) -> bool:
+    """Return whether a saved event lies outside a closed entry, or disagrees with its breaks.
+
+    previous_break_minutes is the total of the entry's recorded breaks without event.
+    """
     if not entry.start <= event.at <= end:
         return True
+    if previous_break_minutes == entry.break_minutes:
+        return load_timeline(entry).break_minutes != entry.break_minutes
+    # break_minutes was entered by hand, and events that are still queued may add up to it.
     earlier_break_minutes = load_timeline(entry, until=event.at).break_minutes
     if event.kind == ActivityKind.BREAK:
         return earlier_break_minutes >= entry.break_minutes
@@ -37,6 +45,7 @@ def record_activity_event(event: ActivityEvent, *, in_event_id: UUID) -> None:
     # An admin may have moved the entry to another site while the phone was offline.
     if event.job and event.job.site_id not in {in_event.site_id, entry.site_id}:
         raise ValidationError({"job_id": _("To work at another site, clock out first.")})
+    previous_break_minutes = load_timeline(entry).break_minutes
     event.time_entry = entry
     event.save()
 
@@ -45,7 +54,7 @@ def record_activity_event(event: ActivityEvent, *, in_event_id: UUID) -> None:
         if is_running_backwards(event, entry=entry):
             entry.add_flags({Flag.EVENT_CONFLICT: None})
     elif Flag.EVENT_CONFLICT not in entry.flags and is_contradicting_entry(
-        event, entry=entry, end=entry.end
+        event, entry=entry, end=entry.end, previous_break_minutes=previous_break_minutes
     ):
         entry.add_flags({Flag.EVENT_CONFLICT: None})
         notify_event_disagreement(entry)

@@ -4,41 +4,54 @@ from collections.abc import Mapping
 from typing import TypeVar
 from uuid import UUID
 
+from django.core.exceptions import ObjectDoesNotExist
 from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
 
 from shiftpin.companies.models import CompanyModel
+from shiftpin.media.fields import PHOTO_ERROR_MESSAGES
+from shiftpin.media.ownership import get_own_images
+from shiftpin.scheduling.models import Shift
 from shiftpin.sites.form_answers import validate_form_answers
 from shiftpin.sites.models import FormVersion, Job, JobTask
 from shiftpin.timekeeping.clock_in_lookup import get_clock_in
-from shiftpin.timekeeping.clock_in_queries import find_shift_site_and_job_id, is_own_photo
 from shiftpin.timekeeping.entry_validation import validate_task_in_job
 from shiftpin.timekeeping.models import ClockEvent
 
 ModelT = TypeVar("ModelT", bound=CompanyModel)
 
-
-def build_not_found_error(field_name: str) -> ValidationError:
-    return ValidationError({field_name: _("This item can't be found.")}, code="does_not_exist")
+# Cancelled shifts are included, since a phone may have queued its clock-in before the change.
+CLOCKABLE_SHIFTS = (
+    Shift.objects.exclude(status=Shift.Status.DRAFT)
+    .select_related("site")
+    .only("job", "site__lat", "site__lng", "site__radius_m")
+)
 
 
 def get_referenced_record(records: QuerySet[ModelT], event: ClockEvent, field_name: str) -> ModelT:
     record_id: UUID = getattr(event, field_name)
-    if record := records.filter(id=record_id, company_id=event.company_id).first():
-        return record
-    raise build_not_found_error(field_name)
+    try:
+        return records.get(id=record_id, company_id=event.company_id)
+    except ObjectDoesNotExist:
+        raise ValidationError(
+            {field_name: _("This item can't be found.")}, code="does_not_exist"
+        ) from None
+
+
+def validate_photo(event: ClockEvent) -> None:
+    if not get_own_images(event.user).filter(id=event.photo_id).exists():
+        raise ValidationError(
+            {"photo_id": PHOTO_ERROR_MESSAGES["does_not_exist"]}, code="does_not_exist"
+        )
 
 
 def resolve_site_and_job(in_event: ClockEvent) -> None:
     shift_job_id = None
     if in_event.shift_id:
-        site_and_job_id = find_shift_site_and_job_id(
-            shift_id=in_event.shift_id, user_id=in_event.user_id
-        )
-        if site_and_job_id is None:
-            raise build_not_found_error("shift_id")
-        in_event.site, shift_job_id = site_and_job_id
+        own_shifts = CLOCKABLE_SHIFTS.filter(user_id=in_event.user_id)
+        shift = get_referenced_record(own_shifts, in_event, "shift_id")
+        in_event.site, shift_job_id = shift.site, shift.job_id
 
     # What the phone chose wins over the shift, which may have been edited while it was offline.
     if in_event.task_id:
@@ -53,10 +66,7 @@ def resolve_site_and_job(in_event: ClockEvent) -> None:
 
 def resolve_references(event: ClockEvent, *, answers: Mapping[str, object]) -> None:
     """Validate the ids of an unsaved event, and set its site, job and labelled form answers."""
-    if not is_own_photo(photo_id=event.photo_id, user_id=event.user_id):
-        raise ValidationError(
-            {"photo_id": _("This photo can't be found. Add it again.")}, code="does_not_exist"
-        )
+    validate_photo(event)
     if event.form_version_id:
         form_version = get_referenced_record(FormVersion.objects.all(), event, "form_version_id")
         event.form_answers = validate_form_answers(

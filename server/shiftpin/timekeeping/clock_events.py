@@ -6,7 +6,6 @@ from shiftpin.companies.users import lock_user
 from shiftpin.core.time import get_local_date
 from shiftpin.core.transactions import write_transaction
 from shiftpin.timekeeping.alerts import raise_outside_fence_alert
-from shiftpin.timekeeping.clock_in_queries import find_clock_in_refusal
 from shiftpin.timekeeping.clock_out import apply_clock_out
 from shiftpin.timekeeping.flags import detect_location_flags, detect_timing_flags
 from shiftpin.timekeeping.geofence import (
@@ -86,8 +85,18 @@ def accept_event(event: ClockEvent, entry: TimeEntry) -> None:
     publish_entry_changes([entry])
 
 
+def find_clock_in_refusal(event: ClockEvent) -> RefusalCode | None:
+    entries = TimeEntry.objects.counted().ending_after(user_id=event.user_id, instant=event.at)
+    intervals = list(entries.values_list("start", "end"))
+    if any(end is None for _start, end in intervals):
+        return RefusalCode.ALREADY_CLOCKED_IN
+    if any(start <= event.at for start, _end in intervals):
+        return RefusalCode.ENTRY_OVERLAP
+    return None
+
+
 def evaluate_clock_in(event: ClockEvent) -> None:
-    if refusal_code := find_clock_in_refusal(user_id=event.user_id, at=event.at):
+    if refusal_code := find_clock_in_refusal(event):
         refuse_event(event, refusal_code)
         return
     entry = build_open_entry(event)
@@ -118,6 +127,9 @@ def record_clock_event(event: ClockEvent) -> None:
     with write_transaction():
         lock_user(event.user_id)
         evaluate_clock_event(event)
+        if event.refusal_code == RefusalCode.CLOCK_IN_REFUSED:
+            # An admin who dismissed the clock-in alone has not seen that work followed it.
+            ClockEvent.objects.filter(out_events=event).update(dismissed=False)
 
 
 @write_transaction()

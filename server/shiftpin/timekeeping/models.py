@@ -47,6 +47,14 @@ class TimeEntryQuerySet(models.QuerySet["TimeEntry"]):
         """Return the entries that count for totals and for overlap."""
         return self.exclude(status=TimeEntryStatus.REJECTED)
 
+    def ending_after(
+        self, *, user_id: UUID | models.OuterRef, instant: datetime | models.OuterRef
+    ) -> Self:
+        """Return the user's entries that are open or that end after instant."""
+        # SQLite uses the (user, end) index for an OR only if each side names the user.
+        is_open = Q(user_id=user_id, end__isnull=True)
+        return self.filter(is_open | Q(user_id=user_id, end__gt=instant))
+
     def overlapping(
         self,
         *,
@@ -54,9 +62,7 @@ class TimeEntryQuerySet(models.QuerySet["TimeEntry"]):
         start: datetime | models.OuterRef,
         end: datetime | models.OuterRef,
     ) -> Self:
-        # SQLite uses the (user, end) index for an OR only if each side names the user.
-        is_open = Q(user_id=user_id, end__isnull=True)
-        return self.filter(is_open | Q(user_id=user_id, end__gt=start), start__lt=end)
+        return self.ending_after(user_id=user_id, instant=start).filter(start__lt=end)
 
 
 class TimeEntry(FlaggedModel, JobAndTaskModel):

@@ -18,16 +18,18 @@ function getRequestedIds({ body }: FakeRequest) {
     return (body as BulkApprovalRequest).entries.map(({ id }) => id)
 }
 
-async function startBulkApproval(unflaggedCount: number) {
+async function startBulkApproval(unflaggedCount: number, params = {}) {
     const unflaggedEntries = Array.from(
         { length: unflaggedCount },
         (_, index) =>
             buildTimeEntry({ id: `entry-${index}`, paid_minutes: 50 }),
     )
     const api = new FakeApi()
-        .on('GET /time-entries', ({ params }: FakeRequest) =>
+        .on('GET /time-entries', (request: FakeRequest) =>
             buildPage(
-                params.flagged === 'false' ? unflaggedEntries : [FLAGGED_ENTRY],
+                request.params.flagged === 'false'
+                    ? unflaggedEntries
+                    : [FLAGGED_ENTRY],
             ),
         )
         .on(
@@ -42,17 +44,17 @@ async function startBulkApproval(unflaggedCount: number) {
             approved_ids: getRequestedIds(request),
             skipped_entries: [],
         }))
-    await renderScreen(<EntryListScreen />, {
+    const { getRoute } = await renderScreen(<EntryListScreen />, {
         api,
         user: buildAdmin(),
-        params: { status: 'submitted' },
+        params: { status: 'submitted', ...params },
     })
     await userEvent.press(
         await screen.findByRole('button', {
             name: 'Approve all clean entries',
         }),
     )
-    return api
+    return { api, getRoute }
 }
 
 async function confirmApproval() {
@@ -64,7 +66,7 @@ async function confirmApproval() {
 
 describe('approving all clean entries', () => {
     it('shows the count and hours before it approves anything', async () => {
-        const api = await startBulkApproval(6)
+        const { api } = await startBulkApproval(6)
 
         expect(
             await screen.findByText('Approve 6 clean entries?'),
@@ -74,7 +76,7 @@ describe('approving all clean entries', () => {
     })
 
     it('leaves flagged entries alone', async () => {
-        const api = await startBulkApproval(2)
+        const { api } = await startBulkApproval(2)
 
         await confirmApproval()
 
@@ -84,7 +86,7 @@ describe('approving all clean entries', () => {
     })
 
     it('sends at most 2,000 entries in one request', async () => {
-        const api = await startBulkApproval(2001)
+        const { api } = await startBulkApproval(2001)
 
         await confirmApproval()
 
@@ -95,8 +97,21 @@ describe('approving all clean entries', () => {
         ).toEqual([2000, 1])
     })
 
+    it('offers the export of the whole listed period', async () => {
+        const range = { start_date: '2026-11-30', end_date: '2026-12-13' }
+        const { getRoute } = await startBulkApproval(2, range)
+        await confirmApproval()
+
+        await userEvent.press(screen.getByRole('button', { name: 'Export' }))
+
+        expect(getRoute()).toMatchObject({
+            pathname: '/payroll-export',
+            params: range,
+        })
+    })
+
     it('says how many entries were skipped', async () => {
-        const api = await startBulkApproval(2)
+        const { api } = await startBulkApproval(2)
         api.on(BULK_ROUTE, {
             approved_ids: ['entry-0'],
             skipped_entries: [{ id: 'entry-1' }],

@@ -44,6 +44,10 @@ export function useBulkApproval(filters: EntryFilters) {
             ...filters,
             flagged: false,
         })
+        if (entries.length === 0) {
+            showSnackbar(t('timeEntries.bulk.noneLeft'))
+            return
+        }
         const paidMinutes = sumPaidMinutes(entries)
         const isConfirmed = await requestConfirmation({
             title: t('timeEntries.bulk.confirmTitle', {
@@ -70,8 +74,8 @@ export function useBulkApproval(filters: EntryFilters) {
         }
         // The list is ordered from the newest entry to the oldest.
         const range = {
-            start_date: entries.at(-1)?.work_date,
-            end_date: entries.at(0)?.work_date,
+            start_date: filters.startDate ?? entries.at(-1)?.work_date,
+            end_date: filters.endDate ?? entries.at(0)?.work_date,
         }
         showSnackbar(sentences.join(' '), {
             label: t('timeEntries.bulk.export'),

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 
+import { MAX_PAGE_SIZE } from '../../api/pagination'
 import { goBack } from '../../components/navigation/goBack'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import {
@@ -9,8 +10,6 @@ import {
     toFilterParams,
 } from './entryFilters'
 import { useWaitingEntriesFetcher } from './useWaitingEntriesFetcher'
-
-const MAX_PAGE_SIZE = 500
 
 function useNextEntryFinder() {
     const fetchWaitingEntries = useWaitingEntriesFetcher()

@@ -9,7 +9,9 @@ import { ListRow } from '../../components/ListRow'
 import { QueryState } from '../../components/QueryState'
 import { TabScreen } from '../../components/Screen'
 import { useFormatters } from '../../hooks/useFormatters'
+import { useOfflineQuery } from '../../hooks/useOfflineQuery'
 import { type PeriodUnit, usePeriod } from '../../hooks/usePeriod'
+import { jobsQuery, jobTasksQuery } from '../../store/offline/clocking'
 import { joinDetails } from '../../utils/details'
 import { formatDuration } from '../../utils/duration'
 import { toDateFilters } from '../timeEntries/entryFilters'
@@ -19,9 +21,9 @@ import { TaskTotals } from '../timeEntries/TaskTotals'
 import { TotalsCard } from '../timeEntries/TotalsCard'
 import { useEntryTimesFormatter } from '../timeEntries/useEntryTimesFormatter'
 import { PeriodToolbar } from './PeriodToolbar'
+import { calculateTaskTotals } from './taskTotals'
 import {
     calculateDailyTotals,
-    calculateTaskTotals,
     calculateTotals,
     type TimesheetEntry,
 } from './timesheetTotals'
@@ -76,6 +78,8 @@ export function MyTimesheetScreen() {
     const { t } = useTranslation()
     const period = usePeriod('week')
     const entriesQuery = useMyEntries(period.range)
+    const jobs = useOfflineQuery(jobsQuery).data
+    const tasks = useOfflineQuery(jobTasksQuery).data
     const addEntryAction = useAddEntryAction(toDateFilters(period.range))
 
     return (
@@ -110,7 +114,12 @@ export function MyTimesheetScreen() {
                             <MyEntryRow entry={entry} unit={period.unit} />
                         )}
                         footer={
-                            <TaskTotals totals={calculateTaskTotals(entries)} />
+                            <TaskTotals
+                                totals={calculateTaskTotals(entries, {
+                                    jobs,
+                                    tasks,
+                                })}
+                            />
                         }
                         emptyState={
                             <EmptyState

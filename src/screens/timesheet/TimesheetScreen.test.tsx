@@ -8,6 +8,7 @@ import {
     buildClockInItem,
     buildClockOutItem,
 } from '../../test/builders/queueItems'
+import { buildJob } from '../../test/builders/sites'
 import {
     buildOpenTimeEntry,
     buildTimeEntry,
@@ -121,6 +122,22 @@ describe('for an employee', () => {
         })
 
         expect(screen.getByText('3:20')).toBeOnTheScreen()
+    })
+
+    it('lists the job of an entry that is still on the phone', async () => {
+        const api = new FakeApi().on('GET /jobs', buildPage([buildJob()]))
+        const { store } = await renderScreen(<TimesheetScreen />, { api })
+        api.isOffline = true
+
+        await act(() =>
+            enqueueAndFlush(
+                store,
+                buildClockInItem({ job_id: 'job-1' }),
+                buildClockOutItem(),
+            ),
+        )
+
+        expect(screen.getByText('Level 4 fit-out')).toBeOnTheScreen()
     })
 
     it("fetches a week that is older than the phone's copy", async () => {

@@ -1,4 +1,3 @@
-import type { TaskTotal } from '../../api/generated'
 import type { MergedTimeEntry } from '../../store/mergedTimeEntries'
 import { groupBy } from '../../utils/groupBy'
 import { sumPaidMinutes } from '../timeEntries/sumPaidMinutes'
@@ -31,30 +30,5 @@ export function calculateDailyTotals(entries: readonly TimesheetEntry[]) {
             date,
             ...calculateTotals(dayEntries),
         }),
-    )
-}
-
-/** Covers the entries that the server has closed, since it shares the minutes among the tasks. */
-export function calculateTaskTotals(
-    entries: readonly TimesheetEntry[],
-): TaskTotal[] {
-    const totalsByTask = new Map<string, TaskTotal>()
-    for (const { serverEntry, site_id, site_name } of entries.filter(
-        ({ status }) => status !== 'rejected',
-    )) {
-        for (const share of serverEntry?.task_totals ?? []) {
-            const key = [site_id, share.job_id, share.task_id].join()
-            const paid_minutes =
-                share.paid_minutes + (totalsByTask.get(key)?.paid_minutes ?? 0)
-            totalsByTask.set(key, {
-                ...share,
-                site_id,
-                site_name,
-                paid_minutes,
-            })
-        }
-    }
-    return [...totalsByTask.values()].sort(
-        (first, second) => second.paid_minutes - first.paid_minutes,
     )
 }

@@ -149,3 +149,30 @@ def test_late_break_that_admin_already_entered_raises_no_conflict(phone, admin_c
     phone.take_break("12:00", "12:30")
 
     assert "event_conflict" not in phone.get_entry()["flags"]
+
+
+def test_late_end_of_break_that_ran_to_clock_out_flags_entry(phone):
+    phone.send_activity("break", "12:00")
+    phone.clock_out("13:15")
+
+    phone.send_activity("work", "12:30")
+
+    assert "event_conflict" in phone.get_entry()["flags"]
+
+
+def test_late_break_before_recorded_break_flags_entry(phone):
+    phone.take_break("12:00", "12:30")
+    phone.clock_out("17:00")
+
+    phone.take_break("10:00", "10:20")
+
+    assert "event_conflict" in phone.get_entry()["flags"]
+
+
+def test_late_switch_during_work_raises_no_conflict(phone, painting_task):
+    phone.take_break("12:00", "12:30")
+    phone.clock_out("17:00")
+
+    phone.send_activity("work", "14:00", task_id=painting_task.id)
+
+    assert "event_conflict" not in phone.get_entry()["flags"]

@@ -1,7 +1,10 @@
+from datetime import UTC, datetime, timedelta
+
 import pytest
 
 from shiftpin.companies.tests.clients import get_error
 from shiftpin.scheduling.tests.factories import ShiftFactory
+from shiftpin.timekeeping.models import TimeEntry
 from shiftpin.timekeeping.tests.factories import TimeEntryFactory
 from shiftpin.timekeeping.tests.phone import OUTSIDE, edit_entry, list_results, to_instant
 
@@ -146,6 +149,18 @@ def test_bulk_approval_writes_one_revision_for_repeated_id(admin_client, entry):
     approve_in_bulk(admin_client, [entry, entry])
 
     assert entry.revisions.get().action == "approved"
+
+
+def test_bulk_approval_at_limit_approves_every_entry(admin_client, employee, site):
+    starts = [datetime(2020, 1, 1, tzinfo=UTC) + timedelta(days=index) for index in range(2000)]
+    entries = TimeEntry.objects.bulk_create(
+        TimeEntryFactory.build(user=employee, site=site, start=start, work_date=start.date())
+        for start in starts
+    )
+
+    approve_in_bulk(admin_client, entries)
+
+    assert admin_client.get("/time-entries/summary").json()["approved_count"] == 2000
 
 
 def test_bulk_approval_over_limit_is_refused(admin_client, entry):

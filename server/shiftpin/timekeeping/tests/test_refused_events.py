@@ -1,3 +1,5 @@
+import uuid
+
 import pytest
 
 from shiftpin.companies.tests.clients import get_error
@@ -26,6 +28,10 @@ def test_clock_in_inside_other_entry_is_refused(phone, employee):
     TimeEntryFactory(user=employee, start=to_instant("09:00"))
 
     assert get_error(phone.clock_in("09:00")) == (409, "entry_overlap", None)
+
+
+def test_clock_in_before_start_of_open_entry_is_refused(phone, blocking_entry):
+    assert get_error(phone.clock_in("05:00")) == (409, "already_clocked_in", None)
 
 
 def test_rejected_entry_does_not_block_clock_in(phone, employee):
@@ -72,6 +78,27 @@ def test_dismissed_event_leaves_list_and_stays_stored(phone, blocking_entry, adm
 
     assert list_results(admin_client, "/refused-clock-events") == []
     assert admin_client.get(f"/clock-events/{phone.in_event_id}").status_code == 200
+
+
+def test_clock_out_lists_dismissed_clock_in_again(phone, blocking_entry, admin_client):
+    phone.clock_in()
+    admin_client.post(f"/refused-clock-events/{phone.in_event_id}/dismiss")
+
+    phone.clock_out()
+
+    [event] = list_results(admin_client, "/refused-clock-events")
+    assert event["id"] == phone.in_event_id
+
+
+def test_resent_clock_out_leaves_clock_in_dismissed(phone, blocking_entry, admin_client):
+    out_event_id = uuid.uuid4()
+    phone.clock_in()
+    phone.clock_out(id=out_event_id)
+    admin_client.post(f"/refused-clock-events/{phone.in_event_id}/dismiss")
+
+    phone.clock_out(id=out_event_id)
+
+    assert list_results(admin_client, "/refused-clock-events") == []
 
 
 class TestAfterBlockingEntryIsClosed:

@@ -84,6 +84,7 @@ export const timeEntries = {
         confirmTitle_other: 'Approve {{count}} clean entries?',
         confirmMessage:
             '{{hours}} paid hours will be approved and locked. Flagged entries stay waiting.',
+        noneLeft: 'No clean entry is waiting any more.',
         approved_one: 'Approved {{count}} entry.',
         approved_other: 'Approved {{count}} entries.',
         skipped_one: '{{count}} had changed and was skipped.',

@@ -86,6 +86,7 @@ export const timeEntries: Translations['timeEntries'] = {
         confirmTitle_other: '¿Aprobar {{count}} registros correctos?',
         confirmMessage:
             'Se aprobarán y bloquearán {{hours}} horas pagadas. Los registros marcados siguen pendientes.',
+        noneLeft: 'Ya no queda ningún registro correcto pendiente.',
         approved_one: '{{count}} registro aprobado.',
         approved_other: '{{count}} registros aprobados.',
         skipped_one: '{{count}} había cambiado y se omitió.',
