@@ -12,7 +12,7 @@ export const alerts: Translations['alerts'] = {
     kind: 'Tipo',
     allKinds: 'Todos los tipos',
     kinds: {
-        missed_clock: 'Sin fichar',
+        missed_clock: 'Fichaje omitido',
         outside_fence: 'Fichaje fuera del sitio',
         left_site: 'Salió del sitio',
     },

@@ -31,7 +31,7 @@ export const common: Translations['common'] = {
     },
     picker: {
         noMatches: 'No hay resultados para tu búsqueda.',
-        noOptions: 'Todavía no hay nada que elegir.',
+        noOptions: 'Aún no hay nada que elegir.',
         selectAll: 'Seleccionar todo',
         clearAll: 'Borrar',
         selectedCount_one: '{{count}} seleccionado',

@@ -1,7 +1,7 @@
 import type { Translations } from '../en'
 
 export const dashboard: Translations['dashboard'] = {
-    live: 'En directo',
+    live: 'En vivo',
     updatedAt: 'A las {{time}}',
     statuses: {
         working: 'Trabajando',
@@ -26,7 +26,7 @@ export const dashboard: Translations['dashboard'] = {
     call: 'Llamar a {{name}}',
     callFailed: 'Este teléfono no pudo llamar al {{mobile}}.',
     empty: {
-        working: 'Nadie ha fichado la entrada',
+        working: 'Nadie está trabajando ahora',
         late: 'Hoy nadie llegó tarde',
         absent: 'Hoy no falta nadie',
         early_leave: 'Hoy nadie salió antes',
@@ -39,8 +39,8 @@ export const dashboard: Translations['dashboard'] = {
         timeEntries_one: '{{count}} registro',
         timeEntries_other: '{{count}} registros',
         flagCounts: '{{unflagged}} sin avisos · {{flagged}} con avisos',
-        refusedEvents_one: '{{count}} fichaje rechazado',
-        refusedEvents_other: '{{count}} fichajes rechazados',
+        refusedEvents_one: '{{count}} entrada rechazada',
+        refusedEvents_other: '{{count}} entradas rechazadas',
         leaveRequests_one: '{{count}} solicitud de ausencia',
         leaveRequests_other: '{{count}} solicitudes de ausencia',
         empty: 'Nada por revisar',

@@ -11,16 +11,16 @@ export const documents: Translations['documents'] = {
     saveAll: 'Guardar todo en el teléfono',
     saving: 'Guardando…',
     saved: 'Todos los archivos están ya en este teléfono.',
-    offlineHint: 'Los archivos guardados se abren sin cobertura.',
+    offlineHint: 'Los archivos guardados se abren sin señal.',
     add: 'Añadir archivo',
     added: 'Se añadió {{title}}.',
     tooLarge: 'Este archivo es demasiado grande. El límite es {{limit}} MB.',
     remove: 'Quitar {{title}}',
     removeTitle: '¿Quitar este archivo?',
-    removeMessage: '{{title}} dejará de estar disponible para todos.',
+    removeMessage: '{{title}} ya no estará disponible para nadie.',
     removed: 'Se quitó {{title}}.',
     noSites: {
-        title: 'Todavía no hay sitios',
+        title: 'Aún no hay sitios',
         description:
             'Los planos, permisos e instrucciones se guardan en cada sitio.',
         action: 'Añadir un sitio',
@@ -32,7 +32,7 @@ export const documents: Translations['documents'] = {
     },
     viewer: {
         failedTitle: 'Este archivo no se puede mostrar aquí',
-        failedDescription: 'Puede que otra aplicación de tu teléfono lo abra.',
-        openElsewhere: 'Abrir en otra aplicación',
+        failedDescription: 'Puede que otra app de tu teléfono lo abra.',
+        openElsewhere: 'Abrir en otra app',
     },
 }

@@ -41,13 +41,13 @@ export const employees: Translations['employees'] = {
         invitationHelp:
             'Déjala vacía y le explicaremos por correo cómo crear la suya.',
         noEmailHelp:
-            'Tu servidor no puede enviar correo, así que necesita que le des una contraseña.',
+            'Tu servidor no puede enviar correo, así que tienes que darle una contraseña a esta persona.',
         new: 'Contraseña nueva (opcional)',
         newHelp: 'Si pones una, su sesión se cierra hasta que la introduzca.',
     },
     call: 'Llamar al {{mobile}}',
     sendText: 'Enviar un SMS',
-    noContactApp: 'Este teléfono no tiene una aplicación para eso.',
+    noContactApp: 'Este teléfono no tiene una app para eso.',
     deactivation: {
         open: 'Desactivar',
         title: '¿Desactivar a {{name}}?',
@@ -61,7 +61,7 @@ export const employees: Translations['employees'] = {
         lastSynced: 'Última sincronización: {{time}}',
         lastSyncedHelp:
             'Lo que haya guardado desde entonces no podrá enviarse.',
-        neverSynced: 'Aún no ha usado la aplicación',
+        neverSynced: 'Aún no ha usado la app',
         confirm: 'Desactivar ahora',
         deactivated: 'Se desactivó a {{name}}',
         notice: 'Cuenta desactivada. Esta persona no puede iniciar sesión.',
@@ -79,7 +79,7 @@ export const employees: Translations['employees'] = {
             name: 'Obligatorio. También sirven Nombre y Apellidos.',
             email: 'Obligatorio. Si ya hay alguien con este correo, se actualiza.',
             mobile: 'Para los recordatorios por SMS',
-            employee_number: 'Para exportar a nóminas',
+            employee_number: 'Para exportar a nómina',
             role: 'Empleado o Administrador',
             subcontractor_company: 'Solo para subcontratistas',
         },
@@ -104,6 +104,6 @@ export const employees: Translations['employees'] = {
             'Tu servidor no puede enviar correo, así que tendrás que dar una contraseña a cada persona nueva.',
         confirm_one: 'Importar {{count}} persona',
         confirm_other: 'Importar {{count}} personas',
-        done: 'Altas: {{created_count}}. Actualizaciones: {{updated_count}}.',
+        done: 'Añadidos: {{created_count}}. Actualizados: {{updated_count}}.',
     },
 }

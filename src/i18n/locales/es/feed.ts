@@ -1,7 +1,7 @@
 import type { Translations } from '../en'
 
 export const feed: Translations['feed'] = {
-    title: 'Novedades',
+    title: 'Muro',
     post: 'Publicación',
     create: 'Nueva publicación',
     needsAction: 'Requiere tu atención',
@@ -73,7 +73,7 @@ export const feed: Translations['feed'] = {
         archived: 'Archivadas',
         confirmTitle: '¿Archivar esta publicación?',
         confirmMessage:
-            'Dejará de aparecer para todos. Sus firmas se conservan y puedes restaurarla.',
+            'Ya no aparecerá en el muro de nadie. Sus firmas se conservan y puedes restaurarla.',
         notice: 'Esta publicación está archivada. Solo la ven los administradores.',
         restore: 'Restaurar',
     },
@@ -83,10 +83,10 @@ export const feed: Translations['feed'] = {
         name: 'Nombre',
         collectedBy: 'Recogida por {{name}}',
         earlierRevision: 'La leyó antes de la última edición',
-        remind: 'Avisar al resto',
-        reminded_zero: 'Ya se ha avisado a todos en esta hora',
-        reminded_one: 'Se ha avisado a {{count}} persona',
-        reminded_other: 'Se ha avisado a {{count}} personas',
+        remind: 'Recordar al resto',
+        reminded_zero: 'Todos recibieron ya un recordatorio en esta hora',
+        reminded_one: 'Recordatorio enviado a {{count}} persona',
+        reminded_other: 'Recordatorio enviado a {{count}} personas',
         empty: {
             title: 'Aún no hay nadie en esta hoja',
             description:

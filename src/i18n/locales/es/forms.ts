@@ -28,7 +28,7 @@ export const forms: Translations['forms'] = {
         text: 'Texto',
         number: 'Número',
         yes_no: 'Sí o no',
-        choice: 'Elección',
+        choice: 'Selección',
         photo: 'Foto',
     },
     choices: 'Opciones',

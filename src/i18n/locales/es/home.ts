@@ -17,7 +17,7 @@ export const home: Translations['home'] = {
         today: 'Próximo turno · hoy',
         tomorrow: 'Próximo turno · mañana',
         onDate: 'Próximo turno · {{date}}',
-        none: 'Sin turnos previstos',
+        none: 'Sin turnos programados',
         noneHint: 'Aun así puedes fichar en un trabajo.',
         progress: 'Progreso del turno',
     },
@@ -41,7 +41,7 @@ export const home: Translations['home'] = {
     in: {
         button: 'Fichar entrada',
         title: 'Fichar entrada',
-        takePhoto: 'Hazte una foto para fichar la entrada',
+        takePhoto: 'Tómate una foto para fichar la entrada',
         outsideExplanation:
             'Puedes fichar la entrada igualmente. Tu responsable sabrá dónde estabas.',
         anyway: 'Fichar entrada igualmente',
@@ -52,7 +52,7 @@ export const home: Translations['home'] = {
     out: {
         button: 'Fichar salida',
         title: 'Fichar salida',
-        takePhoto: 'Hazte una foto para fichar la salida',
+        takePhoto: 'Tómate una foto para fichar la salida',
         outsideExplanation:
             'Puedes fichar la salida igualmente. Tu responsable sabrá dónde estabas.',
         anyway: 'Fichar salida igualmente',
@@ -79,7 +79,7 @@ export const home: Translations['home'] = {
     },
     camera: {
         waitingForLocation:
-            'Foto hecha. Esperando tu ubicación hasta 20 segundos…',
+            'Foto tomada. Esperando tu ubicación hasta 20 segundos…',
         saving: 'Guardando…',
         failed: 'La cámara no se inició. Cierra otras apps que la usen.',
     },
@@ -133,7 +133,7 @@ export const home: Translations['home'] = {
                 'Una ubicación aproximada no demuestra que estás en el sitio. Activa la ubicación precisa para Shiftpin en los ajustes del teléfono.',
         },
         servicesOff: {
-            title: 'La ubicación está apagada',
+            title: 'La ubicación está desactivada',
             description:
                 'Tu empresa necesita tu ubicación cada vez que fichas. Activa la ubicación en los ajustes del teléfono.',
         },

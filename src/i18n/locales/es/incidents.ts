@@ -3,10 +3,10 @@ import type { Translations } from '../en'
 export const incidents: Translations['incidents'] = {
     title: 'Incidentes',
     detailTitle: 'Incidente',
-    queueTitle: 'Parte de incidente',
+    queueTitle: 'Informe de incidente',
     report: 'Notificar incidente',
-    send: 'Enviar parte',
-    saved: 'Parte de incidente guardado.',
+    send: 'Enviar informe',
+    saved: 'Informe de incidente guardado.',
     date: 'Fecha',
     time: 'Hora',
     description: 'Qué ocurrió',
@@ -17,7 +17,7 @@ export const incidents: Translations['incidents'] = {
     reportedBy: 'Lo notificó',
     statusChangedBy: '{{name}} · {{time}}',
     statusChanged: 'Estado cambiado a {{status}}.',
-    waitingToSend: 'Pendiente de envío',
+    waitingToSend: 'Por enviar',
     severity: {
         label: 'Gravedad',
         all: 'Cualquier gravedad',
@@ -40,7 +40,7 @@ export const incidents: Translations['incidents'] = {
     empty: {
         title: 'No hay incidentes',
         description:
-            'Notifica aquí una lesión, un daño o un casi accidente, con o sin cobertura.',
+            'Notifica aquí una lesión, un daño o un casi accidente, con o sin señal.',
     },
     noMatches: {
         title: 'Ningún incidente coincide',

@@ -33,7 +33,7 @@ export const leave: Translations['leave'] = {
     empty: {
         title: 'No hay solicitudes de ausencia',
         employee:
-            'Pide aquí tus días libres. Recibirás un aviso con la respuesta.',
+            'Pide aquí tus días libres. Recibirás una notificación con la respuesta.',
         admin: 'Las solicitudes aparecen aquí para que las apruebes o deniegues.',
     },
     form: {

@@ -7,23 +7,23 @@ export const licences: Translations['licences'] = {
     saved: 'Licencia guardada',
     delete: 'Eliminar licencia',
     deleteTitle: '¿Eliminar esta licencia?',
-    deleteMessage: 'Desaparecerá del perfil y no habrá más avisos.',
+    deleteMessage: 'Desaparecerá del perfil y no habrá más recordatorios.',
     deleted: 'Licencia eliminada',
     statuses: {
         valid: 'Vigente',
-        expiring: 'Por caducar',
-        expired: 'Caducada',
+        expiring: 'Por vencer',
+        expired: 'Vencida',
     },
-    expiresOn: 'Caduca el {{date}}',
-    expiredOn: 'Caducó el {{date}}',
-    expiredCount_one: '{{count}} caducada',
-    expiredCount_other: '{{count}} caducadas',
-    expiringCount_one: '{{count}} por caducar',
-    expiringCount_other: '{{count}} por caducar',
+    expiresOn: 'Vence el {{date}}',
+    expiredOn: 'Venció el {{date}}',
+    expiredCount_one: '{{count}} vencida',
+    expiredCount_other: '{{count}} vencidas',
+    expiringCount_one: '{{count}} por vencer',
+    expiringCount_other: '{{count}} por vencer',
     empty: {
         title: 'No hay licencias',
         description:
-            'Añade licencias y certificados para recibir un aviso antes de que caduquen.',
+            'Añade licencias y certificados para recibir una notificación antes de que venzan.',
         askManager:
             'Los administradores añaden aquí las licencias y los certificados.',
         filtered:
@@ -31,7 +31,7 @@ export const licences: Translations['licences'] = {
     },
     name: 'Licencia o certificado',
     number: 'Número (opcional)',
-    expiryDate: 'Fecha de caducidad',
+    expiryDate: 'Fecha de vencimiento',
     expiryHelp:
         'Se avisa al titular y a los administradores 30 días antes, 7 días antes y el mismo día.',
     scan: 'Copia (opcional)',

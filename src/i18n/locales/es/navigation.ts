@@ -8,7 +8,7 @@ export const navigation: Translations['navigation'] = {
     schedule: 'Turnos',
     timesheet: 'Horas',
     tasks: 'Tareas',
-    feed: 'Tablón',
+    feed: 'Muro',
     myClock: 'Mi fichaje',
     alerts: 'Alertas',
     dailyReports: 'Informes diarios',
@@ -27,7 +27,7 @@ export const navigation: Translations['navigation'] = {
     notFound: {
         title: 'No encontrado',
         heading: 'Esta página no existe',
-        description: 'Puede que el enlace haya caducado.',
+        description: 'Puede que el enlace ya no sea válido.',
         action: 'Ir a Inicio',
     },
     crash: {

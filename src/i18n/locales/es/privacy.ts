@@ -2,14 +2,14 @@ import type { Translations } from '../en'
 
 export const privacy: Translations['privacy'] = {
     summary:
-        'Tus datos se guardan en un servidor de {{company}}. Shiftpin no tiene publicidad ni analíticas.',
+        'Tus datos se guardan en un servidor de {{company}}. Shiftpin no tiene publicidad ni análisis de uso.',
     audiences: {
         managers: 'Visible para ti y los administradores de tu empresa',
         company: 'Visible para toda tu empresa',
     },
     location: {
         title: 'Tu ubicación',
-        body: 'Se registra al fichar entrada o salida, y cada 5 minutos entre ambas, incluso con la app cerrada. No se registra durante un descanso ni tras fichar salida. Cada dato incluye su precisión y si el teléfono indica que es simulada.',
+        body: 'Se registra al fichar la entrada o la salida, y cada 5 minutos entre ambas, incluso con la app cerrada. No se registra durante un descanso ni tras fichar la salida. Cada dato incluye su precisión y si el teléfono indica que es simulada.',
     },
     photos: {
         title: 'Tu foto',
@@ -29,7 +29,7 @@ export const privacy: Translations['privacy'] = {
     },
     phone: {
         title: 'En este teléfono',
-        body: 'Tus turnos, tareas y horas recientes se guardan aquí para que la app funcione sin señal. Se borran al cerrar sesión. Lo que quede por enviar se conserva hasta que vuelvas a entrar, y otros usuarios de la app no pueden verlo.',
+        body: 'Tus turnos, tareas y horas recientes se guardan aquí para que la app funcione sin señal. Se borran al cerrar sesión. Lo que quede por enviar se conserva hasta que vuelvas a iniciar sesión, y otros usuarios de la app no pueden verlo.',
     },
     services: {
         title: 'Otras empresas',

@@ -10,7 +10,7 @@ export const profile: Translations['profile'] = {
         choose: 'Elegir una foto',
         remove: 'Quitar foto',
         saved: 'Foto guardada',
-        removed: 'Foto quitada',
+        removed: 'Se quitó la foto',
     },
     password: {
         title: 'Cambiar contraseña',

@@ -7,10 +7,10 @@ export const reminders: Translations['reminders'] = {
     openSettings: 'Abrir ajustes',
     allowAlarms: 'Permitir alarmas',
     employeeReason:
-        'Deja que este teléfono te recuerde turnos y tareas, incluso sin cobertura.',
+        'Deja que este teléfono te recuerde turnos y tareas, incluso sin señal.',
     adminReason:
         'Recibe alertas y recordatorios como notificaciones en este teléfono.',
-    onPhone: 'En este teléfono, incluso sin cobertura.',
+    onPhone: 'En este teléfono, incluso sin señal.',
     inexact:
         'En este teléfono, pero pueden llegar tarde hasta que permitas las alarmas.',
     shiftCopies: {

@@ -1,7 +1,7 @@
 import type { Translations } from '../en'
 
 export const schedule: Translations['schedule'] = {
-    title: 'Horario',
+    title: 'Turnos',
     shift: 'Turno',
     addShift: 'Añadir turno',
     editShift: 'Editar turno',
@@ -27,18 +27,18 @@ export const schedule: Translations['schedule'] = {
         day: 'No hay turnos este día',
         week: 'No hay turnos esta semana',
         employee:
-            'Recibirás un aviso cuando tu responsable publique tus turnos.',
+            'Recibirás una notificación cuando tu responsable publique tus turnos.',
         admin: 'Añade un turno o copia otra semana.',
         filtered: 'Ningún turno coincide con estos filtros.',
     },
     removed: {
-        title: 'Este turno ya no está en el horario',
+        title: 'Este turno ya no está programado',
         description:
-            'Se canceló o se sustituyó. Abre Horario para ver los turnos actuales.',
+            'Se canceló o se sustituyó. Abre Turnos para ver los actuales.',
     },
     warnings: {
         onLeave: 'Ausencia',
-        licenceExpired: 'Licencia caducada',
+        licenceExpired: 'Licencia vencida',
         leaveDetail: '{{name}} tiene una ausencia aprobada: {{dates}}.',
         licenceDetail:
             'La licencia {{title}} de {{name}} no es válida después del {{date}}.',
@@ -80,9 +80,9 @@ export const schedule: Translations['schedule'] = {
         confirmTitle_one: '¿Publicar {{count}} turno?',
         confirmTitle_other: '¿Publicar {{count}} turnos?',
         confirmMessage_one:
-            '{{count}} persona recibirá un aviso para la semana {{week}}.',
+            '{{count}} persona recibirá una notificación para la semana {{week}}.',
         confirmMessage_other:
-            '{{count}} personas recibirán un aviso cada una para la semana {{week}}.',
+            '{{count}} personas recibirán una notificación cada una para la semana {{week}}.',
         done_one: '{{count}} turno publicado',
         done_other: '{{count}} turnos publicados',
     },
@@ -116,7 +116,8 @@ export const schedule: Translations['schedule'] = {
     deleteDraft: {
         action: 'Eliminar borrador',
         confirmTitle: '¿Eliminar este borrador?',
-        confirmMessage: '{{name}} no lo ha visto y no recibirá ningún aviso.',
+        confirmMessage:
+            '{{name}} no lo ha visto y no recibirá ninguna notificación.',
         done: 'Borrador eliminado',
     },
     cancelShift: {

@@ -22,7 +22,8 @@ export const signIn: Translations['signIn'] = {
     signOut: {
         action: 'Cerrar sesión',
         title: '¿Cerrar sesión?',
-        message: 'Necesitarás señal y tu contraseña para volver a entrar.',
+        message:
+            'Necesitarás señal y tu contraseña para volver a iniciar sesión.',
         clockedIn:
             'Tu jornada sigue abierta. Cerrar sesión no ficha la salida.',
         unsentItems_one:

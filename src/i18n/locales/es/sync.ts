@@ -1,7 +1,7 @@
 import type { Translations } from '../en'
 
 export const sync: Translations['sync'] = {
-    title: 'Guardado en el teléfono',
+    title: 'En este teléfono',
     view: 'Ver',
     sendNow: 'Enviar ahora',
     addByHand: 'Añadir horas a mano',

@@ -79,7 +79,7 @@ export const taskAssignments: Translations['taskAssignments'] = {
         rosterHelp:
             'La recibe quien tenga un turno publicado en este sitio ese día.',
         people: 'Personas',
-        noSite: 'Sin sitio',
+        noSite: 'Ningún sitio',
         frequency: 'Cuándo',
         once: 'Una vez',
         repeating: 'Se repite',
@@ -97,7 +97,7 @@ export const taskAssignments: Translations['taskAssignments'] = {
         itemText: 'Qué hay que hacer',
         newItem: 'Añadir un punto',
         newItemHelp:
-            'Pulsa Intro para añadirlo. Pega una lista para añadir un punto por línea.',
+            'Pulsa Enter para añadirlo. Pega una lista para añadir un punto por línea.',
         addItem: 'Añadir a la lista',
     },
     errors: {

@@ -11,7 +11,7 @@ export const tasks: Translations['tasks'] = {
     overdueSince: 'Atrasada desde {{day}}',
     reminderAt: 'recordatorio {{time}}',
     progress: '{{done_count}} de {{item_count}}',
-    progressDone: '{{done_count}} de {{item_count}} hechos',
+    progressDone: 'Hecho: {{done_count}} de {{item_count}}',
     everyDay: 'Todos los días',
     everyWeekday: 'De lunes a viernes',
     assignedBy:
@@ -24,14 +24,14 @@ export const tasks: Translations['tasks'] = {
         'Queda {{count}} punto sin marcar. Puedes fichar la salida igualmente.',
     openItems_other:
         'Quedan {{count}} puntos sin marcar. Puedes fichar la salida igualmente.',
-    viewOpenItems: 'Terminar antes',
+    viewOpenItems: 'Terminar primero',
     days: {
         yesterday: 'ayer',
         today: 'hoy',
         tomorrow: 'mañana',
     },
     states: {
-        overdue: 'Con retraso',
+        overdue: 'Atrasadas',
         today: 'Hoy',
         upcoming: 'Próximas',
         todo: 'Por hacer',
@@ -52,9 +52,9 @@ export const tasks: Translations['tasks'] = {
         photoRequired: 'Foto obligatoria',
         photoAdded: 'foto añadida',
         quotedNote: '«{{note}}»',
-        waitingToSend: 'pendiente de envío',
+        waitingToSend: 'por enviar',
         openDetails: 'Nota y foto: {{text}}',
-        takePhotoOf: 'Hacer foto: {{text}}',
+        takePhotoOf: 'Tomar foto: {{text}}',
         photoOf: 'Foto: {{text}}',
         proofTitle: 'Nota y foto',
         note: 'Nota (opcional)',

@@ -1,9 +1,9 @@
 import type { Translations } from '../en'
 
 export const tracking: Translations['tracking'] = {
-    active: 'Tu ubicación se comparte hasta que fiches salida.',
+    active: 'Tu ubicación se comparte hasta que fiches la salida.',
     paused: 'Tu ubicación no se comparte durante el descanso.',
-    serviceTitle: 'Has fichado entrada',
+    serviceTitle: 'Entrada fichada',
     problems: {
         undetermined:
             'Permite la ubicación para mostrar que estás en el sitio.',
@@ -23,21 +23,21 @@ export const tracking: Translations['tracking'] = {
     },
     leftSite: {
         title: 'Has salido de {{site}}',
-        body: 'Sigues con la entrada fichada y se avisará a tu responsable. Vuelve, empieza un descanso o ficha salida.',
+        body: 'Sigues con la entrada fichada y se avisará a tu responsable. Vuelve, empieza un descanso o ficha la salida.',
     },
     disclosure: {
         title: 'Cómo usa Shiftpin tu ubicación',
         what: {
             title: 'Para comprobar que estás en el sitio',
-            body: 'Shiftpin recoge tu ubicación precisa al fichar entrada o salida, y cada 5 minutos entre ambas, incluso con la app cerrada o sin usar.',
+            body: 'Shiftpin recoge tu ubicación precisa al fichar la entrada o la salida, y cada 5 minutos entre ambas, incluso con la app cerrada o sin usar.',
         },
         when: {
             title: 'Solo mientras trabajas',
-            body: 'Se detiene en tus descansos y al fichar salida o cerrar sesión.',
+            body: 'Se detiene en tus descansos y al fichar la salida o cerrar sesión.',
         },
         who: {
             title: 'Solo para tus responsables',
-            body: 'La ven en tu registro y reciben un aviso si sales del sitio.',
+            body: 'La ven en tu registro y reciben una notificación si sales del sitio.',
         },
         accept: 'Aceptar y continuar',
         decline: 'Ahora no',
