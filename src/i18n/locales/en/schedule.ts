@@ -5,7 +5,7 @@ export const schedule = {
     editShift: 'Edit shift',
     keepShift: 'Keep',
     filter: 'Filter',
-    removeFilters: 'Remove filters',
+    removeFilters: 'Clear filters',
     note: 'Note',
     duration: 'Lasts {{duration}}',
     shiftCount_one: '{{count}} shift',

@@ -24,7 +24,7 @@ export const taskAssignments: Translations['taskAssignments'] = {
     },
     summaries: {
         title: 'Tareas por persona',
-        overdueTitle: 'Tareas atrasadas',
+        overdueTitle: 'Tareas con retraso',
         emptyTitle: 'Aquí no queda nada',
         emptyDescription:
             'Vuelve al tablero para elegir otro día u otro filtro.',

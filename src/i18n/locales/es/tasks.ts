@@ -8,7 +8,7 @@ export const tasks: Translations['tasks'] = {
     dueToday: 'Para hoy',
     dueOn: 'Para {{day}}',
     dueOnDetail: 'para {{day}}',
-    overdueSince: 'Atrasada desde {{day}}',
+    overdueSince: 'Con retraso desde {{day}}',
     reminderAt: 'recordatorio {{time}}',
     progress: '{{done_count}} de {{item_count}}',
     progressDone: 'Hecho: {{done_count}} de {{item_count}}',
@@ -31,7 +31,7 @@ export const tasks: Translations['tasks'] = {
         tomorrow: 'mañana',
     },
     states: {
-        overdue: 'Atrasadas',
+        overdue: 'Con retraso',
         today: 'Hoy',
         upcoming: 'Próximas',
         todo: 'Por hacer',
