@@ -741,6 +741,26 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /devices/unregister:
+    post:
+      operationId: unregisterDevice
+      description: |-
+        Delete the registration of `token`, if any, so that the server sends its reminders.
+
+        A phone that signed out offline has no session, so its random `token` is the credential.
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceTokenRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /employees:
     get:
       operationId: listEmployees
@@ -2742,6 +2762,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/TaskAssignment'
           description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskAssignment'
+          description: The id is already stored.
         4XX:
           $ref: '#/components/responses/Error'
   /task-assignments/{id}:
@@ -4674,6 +4700,15 @@ components:
       - notifications_enabled
       - reminder_keys
       - token
+    DeviceTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - token
     EmailChangeRequest:
       type: object
       properties:
@@ -6466,6 +6501,9 @@ components:
     PatchedTaskAssignmentRequest:
       type: object
       properties:
+        id:
+          type: string
+          format: uuid
         title:
           type: string
           minLength: 1
@@ -7439,7 +7477,10 @@ components:
         name:
           type: string
           maxLength: 200
+        active:
+          type: boolean
       required:
+      - active
       - id
       - name
     TaskAssigneeRequest:
@@ -7449,6 +7490,8 @@ components:
           type: string
           minLength: 1
           maxLength: 200
+        active:
+          type: boolean
       required:
       - name
     TaskAssignment:
@@ -7526,6 +7569,9 @@ components:
     TaskAssignmentRequest:
       type: object
       properties:
+        id:
+          type: string
+          format: uuid
         title:
           type: string
           minLength: 1

@@ -219,6 +219,7 @@ class ApiScenario:
         self.send(self.admin, "PATCH /company", late_grace_min=5)
         self.send(user, "PATCH /me", photo_id=self.upload_file(user))
         self.send(user, "POST /devices", token=email, notifications_enabled=True, reminder_keys=[])
+        self.send(user, "POST /devices/unregister", token=email)
         self.send(user, "POST /me/mobile-change", mobile=mobile)
         self.send(user, "POST /me/mobile-change/confirm", code=read_queued_code(mobile))
         self.send(user, "POST /me/email-change", email=email, current_password=PASSWORD)

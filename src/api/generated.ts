@@ -335,6 +335,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["devices"],
       }),
+      unregisterDevice: build.mutation<
+        UnregisterDeviceApiResponse,
+        UnregisterDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices/unregister`,
+          method: "POST",
+          body: queryArg.deviceTokenRequest,
+        }),
+        invalidatesTags: ["devices"],
+      }),
       listEmployees: build.query<ListEmployeesApiResponse, ListEmployeesApiArg>(
         {
           query: (queryArg) => ({
@@ -1491,6 +1502,10 @@ export type RegisterDeviceApiResponse = /** status 200  */ Device;
 export type RegisterDeviceApiArg = {
   deviceRequest: DeviceRequest;
 };
+export type UnregisterDeviceApiResponse = unknown;
+export type UnregisterDeviceApiArg = {
+  deviceTokenRequest: DeviceTokenRequest;
+};
 export type ListEmployeesApiResponse = /** status 200  */ PaginatedEmployeeList;
 export type ListEmployeesApiArg = {
   active?: boolean;
@@ -1852,7 +1867,9 @@ export type ListTaskAssignmentsApiArg = {
   cursor?: string;
   pageSize?: number;
 };
-export type CreateTaskAssignmentApiResponse = /** status 201  */ TaskAssignment;
+export type CreateTaskAssignmentApiResponse =
+  | /** status 200 The id is already stored. */ TaskAssignment
+  | /** status 201  */ TaskAssignment;
 export type CreateTaskAssignmentApiArg = {
   taskAssignmentRequest: TaskAssignmentRequest;
 };
@@ -2367,6 +2384,9 @@ export type DeviceRequest = {
   token: string;
   notifications_enabled: boolean;
   reminder_keys: string[];
+};
+export type DeviceTokenRequest = {
+  token: string;
 };
 export type Employee = {
   id: string;
@@ -2954,6 +2974,7 @@ export type ChecklistDefinition = {
 export type TaskAssignee = {
   id: string;
   name: string;
+  active: boolean;
 };
 export type TaskAssignment = {
   id: string;
@@ -2981,6 +3002,7 @@ export type ChecklistDefinitionRequest = {
   requires_photo?: boolean;
 };
 export type TaskAssignmentRequest = {
+  id?: string;
   title: string;
   description?: string;
   checklist?: ChecklistDefinitionRequest[];
@@ -2994,6 +3016,7 @@ export type TaskAssignmentRequest = {
   site_id?: string | null;
 };
 export type PatchedTaskAssignmentRequest = {
+  id?: string;
   title?: string;
   description?: string;
   checklist?: ChecklistDefinitionRequest[];
@@ -3437,6 +3460,7 @@ export const {
   useGetCombineStatusQuery,
   useGetDashboardQuery,
   useRegisterDeviceMutation,
+  useUnregisterDeviceMutation,
   useListEmployeesQuery,
   useCreateEmployeeMutation,
   useGetEmployeeQuery,

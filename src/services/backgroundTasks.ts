@@ -3,6 +3,7 @@ import type { LocationReading } from '../device/location'
 import { refreshResources } from '../store/offline/refreshResources'
 import { selectCurrentUser } from '../store/session'
 import type { AppThunk } from '../store/types'
+import { unregisterSignedOutDevice } from './reminders/deviceRegistration'
 import { hydrateStore } from './session/hydrateStore'
 import type { SessionContext } from './session/sessionService'
 import { flushSyncQueue } from './syncQueue/flushSyncQueue'
@@ -35,6 +36,7 @@ function syncWithServer(): AppThunk {
     return async (dispatch) => {
         await dispatch(flushSyncQueue())
         await dispatch(refreshOpenEntry())
+        await dispatch(unregisterSignedOutDevice())
     }
 }
 

@@ -1,8 +1,6 @@
 """Applies a created, edited or stopped assignment to its task items."""
 
-from collections.abc import Iterator
-
-from django.db.models import Q
+from django.db.models import Case, Q, When
 from django.utils import timezone
 
 from shiftpin.checklists.models import (
@@ -16,7 +14,7 @@ from shiftpin.checklists.planning import get_copied_fields
 from shiftpin.checklists.progress import refresh_progress
 from shiftpin.checklists.task_items import sync_task_items
 from shiftpin.checklists.task_notifications import build_assignment_draft, publish_task_changes
-from shiftpin.core.time import get_local_today
+from shiftpin.core.time import get_local_date, get_local_today
 from shiftpin.core.transactions import write_transaction
 from shiftpin.notifications.outbox import create_notifications
 
@@ -35,44 +33,47 @@ def distribute_assignment(*, assignment: TaskAssignment) -> None:
     )
 
 
-def diff_checklist(
-    *, task_item: TaskItem, definitions: list[ChecklistDefinition]
-) -> Iterator[ChecklistItem]:
-    """Yield the new, moved and replaced items that make the checklist match `definitions`.
+def match_positions(
+    *, previous_definitions: list[ChecklistDefinition], definitions: list[ChecklistDefinition]
+) -> dict[int, int]:
+    """Map the previous position of each unchanged item to its new position.
 
     An item keeps its id and ticks only while its text and `requires_photo` are unchanged, so an
     unsent tick is always validated against what the phone showed.
     """
-    unmatched_items: dict[tuple[str, bool], list[ChecklistItem]] = {}
-    for item in task_item.checklist:
-        unmatched_items.setdefault((item.text, item.requires_photo), []).append(item)
+    new_positions: dict[int, int] = {}
     for position, definition in enumerate(definitions):
-        matches = unmatched_items.get((definition["text"], definition["requires_photo"]))
-        if not matches:
-            yield ChecklistItem(task_item=task_item, position=position, **definition)
-            continue
-        item = matches.pop(0)
-        if item.position != position:
-            item.position = position
-            yield item
-    for items in unmatched_items.values():
-        for item in items:
-            item.is_replaced = True
-            yield item
+        for previous_position, previous_definition in enumerate(previous_definitions):
+            if previous_definition == definition and previous_position not in new_positions:
+                new_positions[previous_position] = position
+                break
+    return new_positions
 
 
 def update_checklists(
-    *, task_items: TaskItemQuerySet, definitions: list[ChecklistDefinition]
+    *,
+    task_items: TaskItemQuerySet,
+    previous_definitions: list[ChecklistDefinition],
+    definitions: list[ChecklistDefinition],
 ) -> None:
+    """Change the checklists of `task_items`, which must all match `previous_definitions`."""
+    if definitions == previous_definitions:
+        return
+    new_positions = match_positions(
+        previous_definitions=previous_definitions, definitions=definitions
+    )
+    current_items = ChecklistItem.objects.filter(task_item__in=task_items, is_replaced=False)
+    current_items.exclude(position__in=new_positions.keys()).update(is_replaced=True)
+    moves = {old: new for old, new in new_positions.items() if old != new}
+    if moves:
+        current_items.filter(position__in=moves.keys()).update(
+            position=Case(*(When(position=old, then=new) for old, new in moves.items()))
+        )
+    added_positions = set(range(len(definitions))) - set(new_positions.values())
     ChecklistItem.objects.bulk_create(
-        [
-            item
-            for task_item in task_items.prefetch_related("checklist_items").iterator(chunk_size=500)
-            for item in diff_checklist(task_item=task_item, definitions=definitions)
-        ],
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=["position", "is_replaced"],
+        ChecklistItem(task_item_id=task_item_id, position=position, **definitions[position])
+        for task_item_id in task_items.values_list("id", flat=True)
+        for position in added_positions
     )
     refresh_progress(task_items)
 
@@ -96,7 +97,11 @@ def apply_assignment_edit(*, assignment: TaskAssignment, previous: TaskAssignmen
     future_items.update(
         **get_copied_fields(assignment, follows_roster=not assignment.assignees.exists())
     )
-    update_checklists(task_items=future_items, definitions=assignment.get_checklist_definitions())
+    update_checklists(
+        task_items=future_items,
+        previous_definitions=previous.get_checklist_definitions(),
+        definitions=assignment.get_checklist_definitions(),
+    )
     if not assignment.is_repeating and not previous.is_repeating:
         move_one_off_items(
             assignment=assignment, task_items=future_items.filter(due_on=previous.due_on)
@@ -105,15 +110,21 @@ def apply_assignment_edit(*, assignment: TaskAssignment, previous: TaskAssignmen
     publish_task_changes(company_id=assignment.company_id)
 
 
+def cancel_stopped_items(*, assignment: TaskAssignment) -> None:
+    """Cancel the open task items of a stopped `assignment`. Finished and missed ones remain."""
+    if assignment.stopped_at is None:
+        return
+    stop_date = get_local_date(assignment.stopped_at, assignment.company.zone_info)
+    TaskItem.objects.unfinished().filter(
+        Q(due_on__gte=stop_date) | Q(is_repeating=False), assignment=assignment
+    ).update(is_cancelled=True)
+
+
 @write_transaction()
 def stop_assignment(*, assignment: TaskAssignment) -> None:
-    """Cancel what is still to do. Finished and missed task items remain as history."""
     if assignment.stopped_at:
         return
     assignment.stopped_at = timezone.now()
     assignment.save(update_fields=["stopped_at", "updated_at"])
-    today = get_local_today(assignment.company.zone_info)
-    TaskItem.objects.unfinished().filter(
-        Q(due_on__gte=today) | Q(is_repeating=False), assignment=assignment
-    ).update(is_cancelled=True)
+    cancel_stopped_items(assignment=assignment)
     publish_task_changes(company_id=assignment.company_id)

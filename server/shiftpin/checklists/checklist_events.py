@@ -1,3 +1,4 @@
+from shiftpin.checklists.assignments import cancel_stopped_items
 from shiftpin.checklists.models import ChecklistEvent, ChecklistItem, TaskItem, TaskStatus
 from shiftpin.checklists.progress import refresh_progress
 from shiftpin.checklists.task_notifications import publish_task_changes
@@ -18,4 +19,6 @@ def apply_checklist_event(*, event: ChecklistEvent) -> None:
 
     # A task that was finished offline counts, even if it was cancelled in the meantime.
     task_items.filter(status=TaskStatus.DONE, is_cancelled=True).update(is_cancelled=False)
+    # An untick must not reopen a stopped task, which no admin could stop a second time.
+    cancel_stopped_items(assignment=event.checklist_item.task_item.assignment)
     publish_task_changes(company_id=event.company_id, user_ids=[event.user_id])

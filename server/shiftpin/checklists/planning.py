@@ -1,7 +1,8 @@
 """Compares the task items that assignments call for with the stored ones. Nothing here writes."""
 
+import heapq
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, field
 from datetime import date, timedelta
 from typing import Any
@@ -13,6 +14,10 @@ from shiftpin.companies.models import Company
 from shiftpin.core.time import get_local_today
 
 LOOKAHEAD_DAYS = 7
+# These bound the time for which one transaction holds the write lock, since clock-ins wait for it.
+# Past the target a transaction only completes its current due date; at the maximum it stops.
+TARGET_INSERTED_CHECKLIST_ITEMS = 10_000
+MAX_INSERTED_CHECKLIST_ITEMS = 20_000
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -128,9 +133,24 @@ def build_missing_items(
         yield from filter(availability.is_assignee_available, candidates)
 
 
+def take_first_batch(missing_items: Iterable[TaskItem]) -> list[TaskItem]:
+    """Return what one transaction may create of `missing_items`, which are sorted by due date."""
+    batch: list[TaskItem] = []
+    row_count = 0
+    for item in missing_items:
+        if row_count >= TARGET_INSERTED_CHECKLIST_ITEMS and item.due_on != batch[-1].due_on:
+            break
+        row_count += item.item_count
+        if row_count > MAX_INSERTED_CHECKLIST_ITEMS:
+            break
+        batch.append(item)
+    return batch
+
+
 def plan_task_item_changes(
     *, company: Company, assignments: TaskAssignmentQuerySet
 ) -> TaskItemChanges:
+    """Plan one transaction. The worker's next runs create the task items that do not fit."""
     today = get_local_today(company.zone_info)
     changes = TaskItemChanges()
     schedules = load_schedules(assignments, today=today)
@@ -146,12 +166,19 @@ def plan_task_item_changes(
     for item in stored_items.defer("description", "repeat_weekdays", "created_at", "updated_at"):
         items_by_assignment[item.assignment_id].append(item)
 
-    for schedule in schedules:
-        items = items_by_assignment[schedule.assignment.id]
-        changes.new_items += build_missing_items(
-            schedule=schedule, stored_items=items, availability=availability
+    missing_item_iterators = [
+        build_missing_items(
+            schedule=schedule,
+            stored_items=items_by_assignment[schedule.assignment.id],
+            availability=availability,
         )
-        for item in items:
+        for schedule in schedules
+    ]
+    changes.new_items = take_first_batch(
+        heapq.merge(*missing_item_iterators, key=lambda item: item.due_on)
+    )
+    for schedule in schedules:
+        for item in items_by_assignment[schedule.assignment.id]:
             should_be_cancelled = not is_task_item_required(
                 item, schedule=schedule, availability=availability, today=today
             )

@@ -15,21 +15,6 @@ from shiftpin.companies.models import Company, User
 from shiftpin.core.transactions import write_transaction
 from shiftpin.notifications.outbox import create_notifications
 
-# Bounds the time for which one transaction holds the write lock, since clock-ins wait for it.
-MAX_INSERTED_CHECKLIST_ITEMS = 20_000
-
-
-def select_earliest_items(new_items: Sequence[TaskItem]) -> list[TaskItem]:
-    """Return what one transaction may create, by due date. The worker's next runs add the rest."""
-    selected_items = []
-    checklist_item_count = 0
-    for item in sorted(new_items, key=lambda item: item.due_on):
-        checklist_item_count += item.item_count
-        if checklist_item_count > MAX_INSERTED_CHECKLIST_ITEMS:
-            break
-        selected_items.append(item)
-    return selected_items
-
 
 def create_task_items(task_items: Sequence[TaskItem]) -> None:
     TaskItem.objects.bulk_create(task_items)
@@ -70,8 +55,7 @@ def sync_task_items(*, company: Company, assignments: TaskAssignmentQuerySet) ->
     )
     if not changes.assignee_ids:
         return
-    new_items = select_earliest_items(changes.new_items)
-    notify_new_assignees(new_items)
-    create_task_items(new_items)
+    notify_new_assignees(changes.new_items)
+    create_task_items(changes.new_items)
     TaskItem.objects.bulk_update(changes.toggled_items, ["is_cancelled"], batch_size=300)
     publish_task_changes(company_id=company.id, user_ids=changes.assignee_ids)

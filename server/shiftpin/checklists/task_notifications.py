@@ -21,7 +21,9 @@ MAX_LISTED_TITLE_COUNT = 5
 
 def publish_task_changes(*, company_id: UUID, user_ids: Iterable[UUID] | None = None) -> None:
     publish_resource_change(
-        company_id=company_id, resources=["task-items", "reminders"], user_ids=user_ids
+        company_id=company_id,
+        resources=["task-items", "task-item-summaries", "reminders"],
+        user_ids=user_ids,
     )
 
 

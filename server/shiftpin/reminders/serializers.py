@@ -24,3 +24,7 @@ class ReminderSerializer(serializers.Serializer[Reminder]):
 class ReminderListSerializer(serializers.Serializer[dict[str, Any]]):
     results = ReminderSerializer(many=True)
     next = serializers.URLField(allow_null=True, help_text="Always null: the list is one page.")
+
+
+class DeviceTokenSerializer(serializers.Serializer[None]):
+    token = serializers.CharField(max_length=200)

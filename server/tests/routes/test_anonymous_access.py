@@ -3,12 +3,13 @@ import pytest
 from tests.routes.operations import OPERATIONS, PRIVATE_OPERATIONS
 
 
-def test_only_health_sign_in_and_password_reset_are_public():
+def test_only_the_listed_routes_are_public():
     assert {operation.path for operation in OPERATIONS if operation.is_public} == {
         "/health",
         "/auth/login",
         "/auth/password-reset",
         "/auth/password-reset/confirm",
+        "/devices/unregister",
     }
 
 

@@ -6,7 +6,6 @@ import type { TaskAssignment } from '../../api/generated'
 import { CardList } from '../../components/CardList'
 import { EmptyState } from '../../components/EmptyState'
 import { IconAvatar } from '../../components/IconAvatar'
-import { IconButton } from '../../components/IconButton'
 import { Toolbar } from '../../components/layout'
 import { ListRow } from '../../components/ListRow'
 import { QueryState } from '../../components/QueryState'
@@ -79,13 +78,6 @@ export default function AssignmentListScreen() {
     return (
         <Screen
             title={t('taskAssignments.list.title')}
-            actions={
-                <IconButton
-                    icon="account-check-outline"
-                    label={t('tasks.myTasks')}
-                    onPress={() => router.push('/my-tasks')}
-                />
-            }
             fab={{
                 icon: 'plus',
                 label: t('taskAssignments.assign'),

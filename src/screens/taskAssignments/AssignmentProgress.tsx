@@ -15,7 +15,8 @@ import { useSnackbar } from '../../context/SnackbarProvider'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { usePagedList } from '../../hooks/usePagedList'
 import { usePeriod } from '../../hooks/usePeriod'
-import { canRemindAssignee } from '../tasks/useRemindAssignee'
+import { useToday } from '../../hooks/useToday'
+import { canRemindAssignee } from '../tasks/taskState'
 import { AssignmentActions } from './AssignmentActions'
 import { AssignmentCard } from './AssignmentCard'
 import { CompletionChart } from './CompletionChart'
@@ -32,6 +33,7 @@ export function AssignmentProgress({
 }: AssignmentProgressProps) {
     const { t } = useTranslation()
     const showSnackbar = useSnackbar()
+    const today = useToday()
     const period = usePeriod('day', initialDate)
     const { id } = assignment
     const isRepeating = assignment.repeat_weekdays.length > 0
@@ -63,7 +65,9 @@ export function AssignmentProgress({
             title={assignment.title}
             actions={<AssignmentActions assignment={assignment} />}
             footer={
-                taskItems.some(canRemindAssignee) && (
+                taskItems.some((taskItem) =>
+                    canRemindAssignee(taskItem, today),
+                ) && (
                     <Button
                         mode="contained"
                         icon="bell-ring-outline"

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import {
@@ -7,9 +8,14 @@ import {
 import { useValidatedForm } from '../../components/form/useValidatedForm'
 import { Notice } from '../../components/Notice'
 import { useSnackbar } from '../../context/SnackbarProvider'
+import { omitUnchangedFields } from '../../utils/omitUnchangedFields'
 import { AssignmentForm } from './AssignmentForm'
 import { AssignmentLoader } from './AssignmentLoader'
-import { assignmentSchema, toAssignmentValues } from './assignmentValues'
+import {
+    assignmentSchema,
+    toAssignmentRequest,
+    toAssignmentValues,
+} from './assignmentValues'
 
 interface EditAssignmentFormProps {
     readonly assignment: TaskAssignment
@@ -18,10 +24,8 @@ interface EditAssignmentFormProps {
 function EditAssignmentForm({ assignment }: EditAssignmentFormProps) {
     const { t } = useTranslation()
     const showSnackbar = useSnackbar()
-    const form = useValidatedForm(
-        assignmentSchema,
-        toAssignmentValues(assignment),
-    )
+    const [initialValues] = useState(() => toAssignmentValues(assignment))
+    const form = useValidatedForm(assignmentSchema, initialValues)
     const [updateAssignment] = useUpdateTaskAssignmentMutation()
 
     return (
@@ -35,10 +39,13 @@ function EditAssignmentForm({ assignment }: EditAssignmentFormProps) {
                     message={t('taskAssignments.form.editNotice')}
                 />
             }
-            onSubmit={async (patchedTaskAssignmentRequest) => {
+            onSubmit={async (request) => {
                 await updateAssignment({
                     id: assignment.id,
-                    patchedTaskAssignmentRequest,
+                    patchedTaskAssignmentRequest: omitUnchangedFields(
+                        request,
+                        toAssignmentRequest(initialValues),
+                    ),
                 }).unwrap()
                 showSnackbar(t('taskAssignments.form.saved'))
             }}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
 import {
-    useCreateTaskAssignmentMutation,
     useListTaskTemplatesQuery,
     type TaskTemplate,
 } from '../../api/generated'
@@ -16,6 +15,7 @@ import {
     toContentValues,
     type AssignmentValues,
 } from './assignmentValues'
+import { useCreateAssignment } from './useCreateAssignment'
 
 interface NewAssignmentFormProps {
     readonly initialValues: AssignmentValues
@@ -64,7 +64,7 @@ export function NewAssignmentForm({ initialValues }: NewAssignmentFormProps) {
     const { t } = useTranslation()
     const showSnackbar = useSnackbar()
     const form = useValidatedForm(assignmentSchema, initialValues)
-    const [createAssignment] = useCreateTaskAssignmentMutation()
+    const createAssignment = useCreateAssignment()
 
     const applyTemplate = (template: TaskTemplate) =>
         form.reset(
@@ -78,8 +78,8 @@ export function NewAssignmentForm({ initialValues }: NewAssignmentFormProps) {
             submitLabel={t('taskAssignments.form.submit')}
             form={form}
             header={<TemplatePicker onPick={applyTemplate} />}
-            onSubmit={async (taskAssignmentRequest) => {
-                await createAssignment({ taskAssignmentRequest }).unwrap()
+            onSubmit={async (request) => {
+                await createAssignment(request)
                 showSnackbar(t('taskAssignments.form.assigned'))
             }}
         />

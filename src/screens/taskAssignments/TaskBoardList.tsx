@@ -15,6 +15,7 @@ import { ProgressBar } from '../../components/ProgressBar'
 import { SummaryCard } from '../../components/SummaryCard'
 import { useToday } from '../../hooks/useToday'
 import { joinDetails } from '../../utils/details'
+import { MyTasksLink } from '../tasks/MyTasksLink'
 import { useTaskText } from '../tasks/useTaskText'
 import { TaskSummaryRow } from './TaskSummaryRow'
 
@@ -123,7 +124,12 @@ export function TaskBoardList({
 
     return (
         <CardSectionList<TaskItemSummary | TaskBoardAssignment>
-            header={<BoardCounts board={board} />}
+            header={
+                <>
+                    <BoardCounts board={board} />
+                    <MyTasksLink />
+                </>
+            }
             sections={[
                 {
                     key: 'overdue',

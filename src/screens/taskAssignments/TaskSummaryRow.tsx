@@ -6,12 +6,13 @@ import { IconButton } from '../../components/IconButton'
 import { ListRow } from '../../components/ListRow'
 import { UserAvatar } from '../../components/UserAvatar'
 import { joinDetails } from '../../utils/details'
-import { getTaskState, TASK_STATE_APPEARANCES } from '../tasks/taskState'
-import { TaskStateChip } from '../tasks/TaskStateChip'
 import {
     canRemindAssignee,
-    useRemindAssignee,
-} from '../tasks/useRemindAssignee'
+    getTaskState,
+    TASK_STATE_APPEARANCES,
+} from '../tasks/taskState'
+import { TaskStateChip } from '../tasks/TaskStateChip'
+import { useRemindAssignee } from '../tasks/useRemindAssignee'
 import { useTaskText } from '../tasks/useTaskText'
 
 interface TaskItemProps {
@@ -28,7 +29,7 @@ function PersonTaskRow({ taskItem, title, details }: PersonTaskRowProps) {
     const { today } = useTaskText()
     const reminder = useRemindAssignee()
     const state = getTaskState(taskItem, today)
-    const hasReminderButton = canRemindAssignee(taskItem) && state !== 'missed'
+    const hasReminderButton = canRemindAssignee(taskItem, today)
 
     return (
         <ListRow

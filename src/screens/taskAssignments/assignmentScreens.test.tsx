@@ -13,6 +13,7 @@ import { buildErrorResponse, buildPage, FakeApi } from '../../test/fakeApi'
 import { renderScreen } from '../../test/renderScreen'
 import AssignmentScreen from './AssignmentScreen'
 import { parseChecklistLines } from './assignmentValues'
+import CopyAssignmentScreen from './CopyAssignmentScreen'
 import EditAssignmentScreen from './EditAssignmentScreen'
 import NewAssignmentScreen from './NewAssignmentScreen'
 import { TaskBoardList } from './TaskBoardList'
@@ -84,6 +85,54 @@ describe('assignment form', () => {
 
         expect(await saveChecklist(api)).toEqual([
             { text: 'Gates', requires_photo: true },
+        ])
+    })
+
+    it('sends only the changed fields of an edit', async () => {
+        const api = buildApi({ reminder_time: '07:15:00' })
+        await renderAsAdmin(<EditAssignmentScreen />, api)
+        await userEvent.paste(
+            await screen.findByLabelText('Title'),
+            'Closing checks',
+        )
+
+        await pressButton('Save')
+
+        expect(api.getRequests(`PATCH ${ASSIGNMENT_PATH}`)[0]?.body).toEqual({
+            title: 'Closing checks',
+        })
+    })
+
+    it('reuses its id for a retry after a lost response', async () => {
+        const { api } = await renderAsAdmin(
+            <CopyAssignmentScreen />,
+            buildApi(),
+        )
+        await pressButton('Assign')
+
+        await pressButton('Assign')
+
+        const [firstRequest, retryRequest] = api.getRequests(
+            'POST /task-assignments',
+        )
+        expect(firstRequest?.body.id).toEqual(expect.any(String))
+        expect(retryRequest?.body.id).toBe(firstRequest?.body.id)
+    })
+
+    it('omits deactivated people from a copy', async () => {
+        const api = buildApi({
+            assignee_ids: ['user-1', 'user-2'],
+            assignees: [
+                { id: 'user-1', name: 'Dan Okafor', active: true },
+                { id: 'user-2', name: 'Tom Berg', active: false },
+            ],
+        })
+        await renderAsAdmin(<CopyAssignmentScreen />, api)
+
+        await pressButton('Assign')
+
+        expect(api.getRequests('POST /task-assignments')).toMatchObject([
+            { body: { assignee_ids: ['user-1'] } },
         ])
     })
 
@@ -169,6 +218,20 @@ describe('AssignmentScreen', () => {
         expect(api.getRequests(`POST ${ASSIGNMENT_PATH}/stop`)).toEqual([])
     })
 
+    it('offers no reminder for a missed repeat', async () => {
+        const api = buildApi({ repeat_weekdays: [6] }).on(
+            'GET /task-item-summaries',
+            buildPage([
+                buildTaskItem({ due_on: '2026-12-06', is_repeating: true }),
+            ]),
+        )
+
+        await renderAsAdmin(<AssignmentScreen />, api)
+
+        expect(await screen.findByText('Missed')).toBeOnTheScreen()
+        expect(screen.queryByRole('button', { name: /Remind/ })).toBeNull()
+    })
+
     it('offers no edit for a stopped task', async () => {
         await renderAsAdmin(
             <AssignmentScreen />,
@@ -181,7 +244,7 @@ describe('AssignmentScreen', () => {
 })
 
 describe('TaskBoardList', () => {
-    function renderBoard(overrides: Partial<TaskBoard>) {
+    function renderBoard(overrides: Partial<TaskBoard>, api?: FakeApi) {
         const counts = { done: 5, todo: 0, overdue: 9, missed: 2 }
         const board = {
             date: '2026-12-07',
@@ -196,6 +259,7 @@ describe('TaskBoardList', () => {
                 filters={{ siteId: 'site-1' }}
                 onRefresh={jest.fn()}
             />,
+            api,
         )
     }
 
@@ -203,6 +267,18 @@ describe('TaskBoardList', () => {
         await renderBoard({ date: '2026-12-06' })
 
         expect(screen.getByLabelText('Missed 2')).toBeOnTheScreen()
+    })
+
+    it("opens the admin's own tasks", async () => {
+        const api = new FakeApi().on(
+            'GET /task-items',
+            buildPage([buildTaskItem()]),
+        )
+        const { getRoute } = await renderBoard({}, api)
+
+        await pressButton(/My tasks/)
+
+        expect(getRoute()).toMatchObject({ pathname: '/my-tasks' })
     })
 
     it('opens all overdue tasks with the current filter', async () => {

@@ -148,12 +148,15 @@ export function buildEmptyValues(today: string): AssignmentValues {
 export function toAssignmentValues(
     assignment: TaskAssignment,
 ): AssignmentValues {
-    const { assignee_ids, site_id, due_on, end_date } = assignment
+    const { assignees, site_id, due_on, end_date } = assignment
     return {
         ...toContentValues(assignment),
         newItemText: '',
-        audience: assignee_ids.length > 0 ? 'people' : 'roster',
-        assignee_ids,
+        audience: assignees.length > 0 ? 'people' : 'roster',
+        // The picker lists active employees only, so it could not deselect the others.
+        assignee_ids: assignees
+            .filter(({ active }) => active)
+            .map(({ id }) => id),
         site_id,
         due_on,
         end_date,

@@ -11,7 +11,7 @@ import { selectMyTaskItems } from '../../store/mergedTaskItems'
 import { PostActionRow } from '../feed/PostActionRow'
 import { usePostsNeedingAction } from '../feed/usePosts'
 import { TaskRow } from './TaskRow'
-import { filterByState } from './taskState'
+import { filterDueItems } from './taskState'
 
 const MAX_TASK_COUNT = 5
 const MAX_POST_COUNT = 3
@@ -22,10 +22,7 @@ export function DueTodaySection() {
     const isAdmin = useIsAdmin()
     const taskItems = useAppSelector(selectMyTaskItems) ?? []
     const posts = usePostsNeedingAction()
-    const dueItems = [
-        ...filterByState(taskItems, 'today', today),
-        ...filterByState(taskItems, 'overdue', today),
-    ]
+    const dueItems = filterDueItems(taskItems, today)
 
     return (
         <>

@@ -7,8 +7,10 @@ import { QueryState } from '../../components/QueryState'
 import { Screen } from '../../components/Screen'
 import { useCurrentUser } from '../../hooks/useCurrentUser'
 import { useIsAdmin } from '../../hooks/useIsAdmin'
+import { useToday } from '../../hooks/useToday'
 import { Checklist } from './Checklist'
-import { canRemindAssignee, useRemindAssignee } from './useRemindAssignee'
+import { canRemindAssignee } from './taskState'
+import { useRemindAssignee } from './useRemindAssignee'
 import { useTaskItem } from './useTaskItem'
 
 export default function TaskItemScreen() {
@@ -16,6 +18,7 @@ export default function TaskItemScreen() {
     const { id } = useLocalSearchParams<{ id: string }>()
     const user = useCurrentUser()
     const isAdmin = useIsAdmin()
+    const today = useToday()
     const reminder = useRemindAssignee()
     const taskItemQuery = useTaskItem(id)
     const { data } = taskItemQuery
@@ -41,7 +44,7 @@ export default function TaskItemScreen() {
             footer={
                 data &&
                 !isOwnTask &&
-                canRemindAssignee(data) && (
+                canRemindAssignee(data, today) && (
                     <Button
                         mode="contained"
                         icon="bell-ring-outline"

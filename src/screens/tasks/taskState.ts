@@ -4,6 +4,8 @@ import type { StatusAppearance } from '../../components/StatusChip'
 export type TaskState =
     'overdue' | 'today' | 'upcoming' | 'done' | 'missed' | 'cancelled'
 
+const OPEN_STATES: readonly TaskState[] = ['overdue', 'today', 'upcoming']
+
 export const TASK_STATE_APPEARANCES: Record<TaskState, StatusAppearance> = {
     overdue: { tone: 'error', icon: 'clipboard-alert-outline' },
     today: { tone: 'secondary', icon: 'clipboard-check-outline' },
@@ -38,4 +40,23 @@ export function filterByState<Item extends TaskItemSummary>(
     return taskItems.filter(
         (taskItem) => getTaskState(taskItem, today) === state,
     )
+}
+
+/** Returns today's open task items, followed by the overdue ones. */
+export function filterDueItems<Item extends TaskItemSummary>(
+    taskItems: readonly Item[],
+    today: string,
+): Item[] {
+    return [
+        ...filterByState(taskItems, 'today', today),
+        ...filterByState(taskItems, 'overdue', today),
+    ]
+}
+
+/** False once the task item is done, cancelled or missed. */
+export function canRemindAssignee(
+    taskItem: TaskItemSummary,
+    today: string,
+): boolean {
+    return OPEN_STATES.includes(getTaskState(taskItem, today))
 }

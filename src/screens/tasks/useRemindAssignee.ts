@@ -7,13 +7,6 @@ import {
 import { useSnackbar } from '../../context/SnackbarProvider'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 
-export function canRemindAssignee({
-    status,
-    is_cancelled,
-}: TaskItemSummary): boolean {
-    return status === 'todo' && !is_cancelled
-}
-
 export function useRemindAssignee() {
     const { t } = useTranslation()
     const showSnackbar = useSnackbar()

@@ -1,7 +1,4 @@
-import { randomUUID } from 'expo-crypto'
-
-import { generatedApi, type DeviceRequest } from '../../api/generated'
-import type { StorageAdapter } from '../../device/storage'
+import type { Unsubscribe } from '../../device/types'
 import { selectClockState } from '../../store/clockState'
 import { addStoreListener } from '../../store/listeners'
 import { selectMyTaskItems } from '../../store/mergedTaskItems'
@@ -10,11 +7,15 @@ import { selectToken } from '../../store/session'
 import type { RootState } from '../../store/types'
 import { createMutex } from '../../utils/mutex'
 import { addResumeListener } from '../session/addResumeListener'
-import type { SessionService } from '../session/sessionService'
+import type { SessionContext, SessionService } from '../session/sessionService'
+import {
+    registerDevice,
+    registrationMutex,
+    unregisterSignedOutDevice,
+    type Registration,
+} from './deviceRegistration'
 import { chooseLocalReminders } from './localReminders'
 import { ReminderScheduler } from './ReminderScheduler'
-
-const DEVICE_TOKEN_KEY = 'deviceToken'
 
 // selectResult also changes with each refetch, which retries a registration that failed.
 const INPUT_SELECTORS: readonly ((state: RootState) => unknown)[] = [
@@ -25,25 +26,14 @@ const INPUT_SELECTORS: readonly ((state: RootState) => unknown)[] = [
 ]
 
 // Shared by all sessions, so that one user's cleanup ends before the next user's scheduling starts.
+// Separate from registrationMutex, so that a slow request never delays a cancellation.
 const schedulingMutex = createMutex()
-
-async function getDeviceToken(storage: StorageAdapter): Promise<string> {
-    const storedToken = await storage.getItem(DEVICE_TOKEN_KEY)
-    if (storedToken !== null) {
-        return storedToken
-    }
-    const token = randomUUID()
-    await storage.setItem(DEVICE_TOKEN_KEY, token)
-    return token
-}
 
 /** Schedules the user's reminders on the phone, and tells the server which ones those are. */
 export const startReminderSync: SessionService = ({ store, device }) => {
     const scheduler = new ReminderScheduler(device)
-    // Separate from schedulingMutex, so that a slow request never delays a cancellation.
-    const registrationMutex = createMutex()
     let isStopped = false
-    let registration: DeviceRequest | undefined
+    let registration: Registration | undefined
     let sentFingerprint: string | undefined
 
     async function scheduleLocalReminders() {
@@ -62,7 +52,6 @@ export const startReminderSync: SessionService = ({ store, device }) => {
             now,
         })
         registration = {
-            token: await getDeviceToken(device.storage),
             notifications_enabled: isGranted,
             reminder_keys: await scheduler.scheduleReminders(
                 localReminders,
@@ -71,7 +60,7 @@ export const startReminderSync: SessionService = ({ store, device }) => {
         }
     }
 
-    async function registerDevice() {
+    async function sendRegistration() {
         // Revoking a session token, as a password change does, deletes the registration.
         const fingerprint = JSON.stringify([
             registration,
@@ -80,19 +69,14 @@ export const startReminderSync: SessionService = ({ store, device }) => {
         if (isStopped || !registration || fingerprint === sentFingerprint) {
             return
         }
-        const { error } = await store.dispatch(
-            generatedApi.endpoints.registerDevice.initiate(
-                { deviceRequest: registration },
-                { track: false },
-            ),
-        )
-        sentFingerprint = error ? undefined : fingerprint
+        const isRegistered = await store.dispatch(registerDevice(registration))
+        sentFingerprint = isRegistered ? fingerprint : undefined
     }
 
     function syncReminders() {
         schedulingMutex
             .runExclusive(scheduleLocalReminders)
-            .then(() => registrationMutex.runExclusive(registerDevice))
+            .then(() => registrationMutex.runExclusive(sendRegistration))
             .catch((error: unknown) =>
                 console.warn('Cannot schedule local reminders', error),
             )
@@ -114,10 +98,25 @@ export const startReminderSync: SessionService = ({ store, device }) => {
         isStopped = true
         removeResumeListener()
         removeStoreListener()
+    }
+}
+
+/** Runs while nobody is signed in: cancels the local reminders, and has the server send them. */
+export function startReminderCleanup({
+    store,
+    device,
+}: SessionContext): Unsubscribe {
+    function cleanUpReminders() {
         schedulingMutex
-            .runExclusive(() => scheduler.cancelAllReminders())
+            .runExclusive(() =>
+                new ReminderScheduler(device).cancelAllReminders(),
+            )
+            .then(() => store.dispatch(unregisterSignedOutDevice()))
             .catch((error: unknown) =>
-                console.warn('Cannot cancel local reminders', error),
+                console.warn('Cannot clean up local reminders', error),
             )
     }
+
+    cleanUpReminders()
+    return addResumeListener(device, cleanUpReminders)
 }

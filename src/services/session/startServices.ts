@@ -4,6 +4,7 @@ import { addStoreListener } from '../../store/listeners'
 import { selectIsSignedIn } from '../../store/session'
 import type { AppStore } from '../../store/store'
 import { startLiveUpdates } from '../liveUpdates'
+import { startReminderCleanup } from '../reminders/reminderSync'
 import { startFlushScheduler } from '../syncQueue/flushScheduler'
 import { documentServices } from './documentServices'
 import { reminderServices } from './reminderServices'
@@ -34,7 +35,7 @@ export function startServices(context: SessionContext): void {
         stopFunctions.forEach((stopService) => stopService())
         stopFunctions = selectIsSignedIn(store.getState())
             ? SESSION_SERVICES.map((startService) => startService(context))
-            : []
+            : [startReminderCleanup(context)]
     }
 
     device.connectivity.addListener((isOnline) =>

@@ -98,7 +98,7 @@ export function buildAssignment(
         due_on: '2026-12-07',
         end_date: null,
         assignee_ids: ['user-1'],
-        assignees: [{ id: 'user-1', name: 'Dan Okafor' }],
+        assignees: [{ id: 'user-1', name: 'Dan Okafor', active: true }],
         site_id: null,
         site_name: null,
         stopped_at: null,

@@ -13,7 +13,7 @@ from shiftpin.checklists.models import (
     TaskContent,
     TaskTemplate,
 )
-from shiftpin.checklists.task_items import MAX_INSERTED_CHECKLIST_ITEMS
+from shiftpin.checklists.planning import MAX_INSERTED_CHECKLIST_ITEMS
 from shiftpin.companies.fields import CompanyRelatedField
 from shiftpin.companies.models import User
 from shiftpin.core.errors import ConflictError
@@ -71,10 +71,11 @@ class TaskTemplateSerializer(TaskContentSerializer[TaskTemplate]):
 class TaskAssigneeSerializer(BaseModelSerializer[User]):
     class Meta:
         model = User
-        fields = ("id", "name")
+        fields = ("id", "name", "active")
 
 
 class TaskAssignmentSerializer(TaskContentSerializer[TaskAssignment]):
+    id = serializers.UUIDField(required=False)
     assignee_ids = CompanyRelatedField(
         source="assignees", queryset=User.objects.all(), many=True, required=False
     )
@@ -104,6 +105,11 @@ class TaskAssignmentSerializer(TaskContentSerializer[TaskAssignment]):
         validate_dates(values)
         validate_audience(values)
         return attrs
+
+    def update(self, instance: TaskAssignment, validated_data: dict[str, Any]) -> TaskAssignment:
+        # `id` is writable only to make a create idempotent.
+        validated_data.pop("id", None)
+        return super().update(instance, validated_data)
 
     def get_stored_values(self) -> dict[str, Any]:
         if not isinstance(self.instance, TaskAssignment):

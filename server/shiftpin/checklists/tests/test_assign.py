@@ -1,3 +1,5 @@
+import uuid
+
 import pytest
 
 from shiftpin.checklists.tasks import sync_all_task_items
@@ -22,6 +24,15 @@ def test_each_assignee_gets_a_separate_task_item(admin_client, employee, other_e
     create_assignment(admin_client, employee, other_employee)
 
     assert get_task_item(employee)["id"] != get_task_item(other_employee)["id"]
+
+
+def test_repeated_request_assigns_once(admin_client, employee):
+    assignment_id = uuid.uuid4()
+    create_assignment(admin_client, employee, id=assignment_id)
+
+    response = post_assignment(admin_client, employee, id=assignment_id)
+
+    assert (response.status_code, get_due_dates(employee)) == (200, [MONDAY])
 
 
 def test_checklist_keeps_its_order(admin_client, employee):
@@ -143,10 +154,20 @@ def test_active_since_includes_old_one_offs_until_they_are_finished(admin_client
 
 
 def test_worker_creates_what_exceeds_one_transaction(admin_client, employee, monkeypatch):
-    monkeypatch.setattr("shiftpin.checklists.task_items.MAX_INSERTED_CHECKLIST_ITEMS", 2)
+    monkeypatch.setattr("shiftpin.checklists.planning.MAX_INSERTED_CHECKLIST_ITEMS", 2)
     create_assignment(admin_client, employee, repeat_weekdays=EVERY_DAY, end_date=WEDNESDAY)
     assert get_due_dates(employee) == [MONDAY, TUESDAY]
 
     sync_all_task_items()
 
     assert get_due_dates(employee) == [MONDAY, TUESDAY, WEDNESDAY]
+
+
+def test_large_assignment_creates_everyones_first_due_date_at_once(
+    admin_client, employee, other_employee, monkeypatch
+):
+    monkeypatch.setattr("shiftpin.checklists.planning.TARGET_INSERTED_CHECKLIST_ITEMS", 1)
+
+    create_assignment(admin_client, employee, other_employee, repeat_weekdays=EVERY_DAY)
+
+    assert (get_due_dates(employee), get_due_dates(other_employee)) == ([MONDAY], [MONDAY])

@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 import pytest
 
 from shiftpin.checklists.tests.helpers import (
@@ -85,6 +87,13 @@ def test_summaries_list_unfinished_people_first(admin_client, employee, assignme
 
     names = [row["assignee_name"] for row in response.json()["results"]]
     assert names == ["Priya Shah", "Dan Okafor"]
+
+
+def test_tick_announces_changed_summaries(employee, assignment):
+    with patch("shiftpin.notifications.live_updates.broadcast_after_commit") as broadcast:
+        finish_task(employee)
+
+    assert "task-item-summaries" in broadcast.call_args.kwargs["event"]["resources"]
 
 
 def test_completion_covers_fourteen_days(admin_client, employee, assignment, time_machine):

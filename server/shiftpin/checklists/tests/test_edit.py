@@ -1,3 +1,5 @@
+import uuid
+
 import pytest
 
 from shiftpin.checklists.tasks import sync_all_task_items
@@ -41,6 +43,15 @@ def test_edit_changes_task_items_that_are_not_yet_due(admin_client, employee, as
     task_item = get_task_item(employee, TUESDAY)
 
     assert (task_item["title"], get_texts(task_item)) == ("Open up", ["Doors"])
+
+
+def test_successive_edits_keep_repeated_texts_in_order(admin_client, employee, assignment):
+    edit_assignment(admin_client, assignment, checklist=build_checklist("Alarm", "Gates", "Alarm"))
+    expected_texts = ["Doors", "Alarm", "Alarm", "Lights"]
+
+    edit_assignment(admin_client, assignment, checklist=build_checklist(*expected_texts))
+
+    assert get_texts(get_task_item(employee, TUESDAY)) == expected_texts
 
 
 def test_edit_leaves_a_due_task_item_unchanged(admin_client, employee, assignment):
@@ -147,6 +158,12 @@ def test_edit_requires_the_text_of_each_item(admin_client, assignment):
     assert get_error(response) == (400, "required", "checklist.0.text")
 
 
+def test_edit_cannot_change_the_id(admin_client, assignment):
+    response = edit_assignment(admin_client, assignment, id=uuid.uuid4())
+
+    assert response.json()["id"] == assignment["id"]
+
+
 def test_stop_keeps_finished_and_missed_items(admin_client, employee, assignment, time_machine):
     finish_task(employee, MONDAY)
     time_machine.move_to("2026-12-09T06:00Z")
@@ -171,6 +188,17 @@ def test_task_finished_offline_counts_after_a_stop(admin_client, employee, assig
         post_event(employee, cached_item)
 
     assert get_task_item(employee)["status"] == "done"
+
+
+def test_untick_does_not_reopen_a_stopped_task(admin_client, employee):
+    one_off = create_assignment(admin_client, employee)
+    (checklist_item,) = get_task_item(employee)["checklist"]
+    post_event(employee, checklist_item)
+    stop_assignment(admin_client, one_off)
+
+    post_event(employee, checklist_item, done=False, at="2026-12-07T08:00:00Z")
+
+    assert get_due_dates(employee) == []
 
 
 def test_stopped_assignment_cannot_be_edited(admin_client, assignment):

@@ -22,6 +22,7 @@ from shiftpin.companies.models import User
 from shiftpin.companies.permissions import IsAdmin
 from shiftpin.companies.users import get_request_user
 from shiftpin.companies.views import CompanyModelViewSet
+from shiftpin.core.idempotency import IdempotentCreateMixin
 from shiftpin.notifications.live_updates import PublishChangesMixin
 
 
@@ -32,13 +33,16 @@ class TaskTemplateViewSet(PublishChangesMixin, CompanyModelViewSet[TaskTemplate]
     ordering = ("title",)
 
 
-class TaskAssignmentViewSet(PublishChangesMixin, CompanyModelViewSet[TaskAssignment]):
+class TaskAssignmentViewSet(
+    PublishChangesMixin, IdempotentCreateMixin, CompanyModelViewSet[TaskAssignment]
+):
     queryset = TaskAssignment.objects.select_related("company", "site").prefetch_related(
-        Prefetch("assignees", User.objects.only("name").order_by("name"))
+        Prefetch("assignees", User.objects.only("name", "active").order_by("name"))
     )
     serializer_class = TaskAssignmentSerializer
     permission_classes = [IsAdmin]
     http_method_names = ["get", "head", "post", "patch"]
+    creator_field = "created_by"
 
     def get_queryset(self) -> QuerySet[TaskAssignment]:
         queryset = super().get_queryset()

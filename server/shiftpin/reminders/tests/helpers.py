@@ -10,13 +10,14 @@ def get_reminder_times(user, kind=None):
 
 
 def register_phone(user, *, notifications_enabled=True):
-    """Report the earliest 60 reminders as scheduled, as the app does."""
+    """Report the earliest 60 reminders as scheduled, as the app does, and return the token."""
     body = {
         "token": f"phone-of-{user.id}",
         "notifications_enabled": notifications_enabled,
         "reminder_keys": [reminder["reminder_key"] for reminder in list_reminders(user)[:60]],
     }
     assert build_client(user).post("/devices", body).status_code == 200
+    return body["token"]
 
 
 def get_sent_reminders(user):

@@ -52,6 +52,24 @@ def test_sign_out_before_the_reminder_makes_the_server_send_it(
     assert len(get_sent_keys(employee)) == 1
 
 
+def test_unregistration_without_a_session_makes_the_server_send_the_reminder(
+    anonymous_client, employee, shift, run_worker_at
+):
+    anonymous_client.post("/devices/unregister", {"token": register_phone(employee)})
+
+    run_worker_at("2026-12-07T08:00Z")
+
+    assert len(get_sent_keys(employee)) == 1
+
+
+def test_unregistration_of_an_unknown_token_changes_nothing(anonymous_client, employee):
+    register_phone(employee)
+
+    response = anonymous_client.post("/devices/unregister", {"token": "unknown"})
+
+    assert (response.status_code, employee.devices.count()) == (204, 1)
+
+
 def test_sign_out_after_the_reminder_does_not_repeat_it(
     employee, employee_client, shift, run_worker_at
 ):
