@@ -29,7 +29,11 @@ export function getSignOffRemarks(post: Post, signOff: SignOff): string[] {
         signOff.post_revision !== null &&
         signOff.post_revision < post.revision
     ) {
-        remarks.push(i18n.t('feed.signOffs.earlierRevision'))
+        remarks.push(
+            i18n.t('feed.signOffs.earlierRevision', {
+                number: signOff.post_revision,
+            }),
+        )
     }
     return remarks
 }

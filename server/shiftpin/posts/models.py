@@ -37,6 +37,35 @@ class PostAttachment(MediaLink):
     post = models.ForeignKey(Post, on_delete=models.CASCADE, related_name="attachment_links")
 
 
+class PostRevision(models.Model):
+    """The content that an edit replaced, which a phone without signal may still acknowledge."""
+
+    post = models.ForeignKey(Post, on_delete=models.CASCADE, related_name="revisions")
+    number = models.PositiveIntegerField()
+    kind = models.CharField(max_length=8, choices=PostKind.choices)
+    title = models.CharField(max_length=200)
+    body = models.TextField()
+
+    class Meta:
+        ordering = ("number",)
+        constraints = (
+            models.UniqueConstraint(fields=["post", "number"], name="post_revision_number_unique"),
+        )
+
+    def __str__(self) -> str:
+        return f"{self.title} (revision {self.number})"
+
+    @property
+    def attachments(self) -> list[MediaFile]:
+        return [link.file for link in self.attachment_links.all()]
+
+
+class PostRevisionAttachment(MediaLink):
+    revision = models.ForeignKey(
+        PostRevision, on_delete=models.CASCADE, related_name="attachment_links"
+    )
+
+
 class Acknowledgement(CompanyModel):
     """Evidence that one person has read one post; it never changes."""
 

@@ -6,12 +6,12 @@ from django.utils.translation import gettext, gettext_lazy
 from shiftpin.companies.models import User
 from shiftpin.core.errors import ConflictError
 from shiftpin.core.transactions import write_transaction
-from shiftpin.media.deletion import delete_unused_file
 from shiftpin.media.models import MediaFile
 from shiftpin.media.sharing import share_with_company
 from shiftpin.notifications.outbox import NotificationDraft, create_notifications
 from shiftpin.posts.audience import get_audience
 from shiftpin.posts.models import Post, PostAttachment, PostKind
+from shiftpin.posts.revisions import store_revision, unshare_removed_attachment
 
 
 def replace_attachments(post: Post, attachments: Sequence[MediaFile]) -> None:
@@ -23,7 +23,7 @@ def replace_attachments(post: Post, attachments: Sequence[MediaFile]) -> None:
     )
     share_with_company(attachments)
     for removed_file in removed_files:
-        delete_unused_file(removed_file)
+        unshare_removed_attachment(removed_file)
 
 
 def notify_readers(post: Post, readers: Iterable[User], *, kind: str) -> int:
@@ -74,6 +74,7 @@ def edit_post(
             gettext("Someone has acknowledged this post, so it can no longer be changed."),
             code="post_locked",
         )
+    store_revision(post)
     Post.objects.filter(id=post.id).update(
         **text_values, revision=post.revision + 1, updated_at=timezone.now()
     )

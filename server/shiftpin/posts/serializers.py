@@ -16,9 +16,17 @@ from shiftpin.media.serializers import MediaFileSerializer
 from shiftpin.media.signatures import SignatureField
 from shiftpin.posts.acknowledgements import record_acknowledgement
 from shiftpin.posts.audience import build_acknowledgeable_filter
-from shiftpin.posts.models import Acknowledgement, Post, PostAttachment
+from shiftpin.posts.models import Acknowledgement, Post, PostAttachment, PostRevision
 from shiftpin.posts.posts import edit_post, publish_post, set_post_active
 from shiftpin.sites.models import Site
+
+
+class PostRevisionSerializer(BaseModelSerializer[PostRevision]):
+    attachments = MediaFileSerializer(many=True, read_only=True)
+
+    class Meta:
+        model = PostRevision
+        fields = ("number", "kind", "title", "body", "attachments")
 
 
 class PostSerializer(BaseModelSerializer[Post]):
@@ -39,6 +47,11 @@ class PostSerializer(BaseModelSerializer[Post]):
         read_only=True, help_text="Whether the caller is still asked to acknowledge the post."
     )
     acknowledgement_count = serializers.IntegerField(read_only=True)
+    acknowledged_revisions = PostRevisionSerializer(
+        many=True,
+        read_only=True,
+        help_text="Earlier revisions that the caller, or for an admin anyone, acknowledged.",
+    )
 
     class Meta:
         model = Post
@@ -59,6 +72,7 @@ class PostSerializer(BaseModelSerializer[Post]):
             "acknowledged_at",
             "needs_action",
             "acknowledgement_count",
+            "acknowledged_revisions",
             "created_at",
         )
         read_only_fields = ("active",)

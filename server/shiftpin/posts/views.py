@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.db.models import BooleanField, Case, Count, OuterRef, QuerySet, Subquery, When
+from django.db.models import BooleanField, Case, Count, OuterRef, Prefetch, QuerySet, Subquery, When
 from django.db.models.functions import Coalesce
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
@@ -25,6 +25,7 @@ from shiftpin.posts.audience import (
 )
 from shiftpin.posts.models import Acknowledgement, Post
 from shiftpin.posts.posts import remind_audience, set_post_active
+from shiftpin.posts.revisions import get_acknowledged_revisions
 from shiftpin.posts.serializers import (
     AcknowledgementSerializer,
     PostEditSerializer,
@@ -61,6 +62,11 @@ class PostViewSet(PublishChangesMixin, CompanyModelViewSet[Post]):
             Acknowledgement.objects.filter(post=OuterRef("id"))
             .values("post")
             .annotate(count=Count("*"))
+        )
+        posts = posts.prefetch_related(
+            Prefetch(
+                "revisions", get_acknowledged_revisions(user), to_attr="acknowledged_revisions"
+            )
         )
         return posts.filter(build_visibility_filter(user)).annotate(
             acknowledged_at=Subquery(get_own_acknowledgement(user).values("at")),

@@ -4,6 +4,8 @@ import { useUpdatePostMutation, type Post } from '../../api/generated'
 import { FormScreen } from '../../components/form/FormScreen'
 import { useValidatedForm } from '../../components/form/useValidatedForm'
 import { useSnackbar } from '../../context/SnackbarProvider'
+import { useInitialRecord } from '../../hooks/useInitialRecord'
+import { omitUnchangedFields } from '../../utils/omitUnchangedFields'
 import { AttachmentsField } from './AttachmentsField'
 import { toRemoteFile } from './PostAttachments'
 import { PostLoader } from './PostLoader'
@@ -14,6 +16,7 @@ function EditPostForm({ post }: Readonly<{ post: Post }>) {
     const { t } = useTranslation()
     const showSnackbar = useSnackbar()
     const [updatePost] = useUpdatePostMutation()
+    const initialPost = useInitialRecord(post)
     const { id, kind, title, body, site_id, requires_signature } = post
     const form = useValidatedForm(postSchema, {
         kind,
@@ -28,7 +31,10 @@ function EditPostForm({ post }: Readonly<{ post: Post }>) {
     const savePost = async (values: PostValues) => {
         await updatePost({
             id,
-            patchedPostEditRequest: toPostContent(values),
+            patchedPostEditRequest: omitUnchangedFields(
+                toPostContent(values),
+                initialPost,
+            ),
         }).unwrap()
         showSnackbar(t('feed.form.saved'))
     }

@@ -10,7 +10,9 @@ export function toRemoteFile({ id, ...file }: MediaFile): RemoteFile {
     return { ...file, file_id: id }
 }
 
-export function PostAttachments({ post }: Readonly<{ post: Post }>) {
+export function PostAttachments({
+    post,
+}: Readonly<{ post: Pick<Post, 'attachments'> }>) {
     const { t } = useTranslation()
 
     if (post.attachments.length === 0) {

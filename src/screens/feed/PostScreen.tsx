@@ -20,6 +20,7 @@ import {
 } from './PostAdminControls'
 import { PostAttachments } from './PostAttachments'
 import { PostLoader } from './PostLoader'
+import { PostRevisionSection } from './PostRevisionSection'
 import type { MergedPost } from './usePosts'
 
 interface PostProps {
@@ -97,6 +98,13 @@ function PostDetails({ post }: PostProps) {
                     />
                 </WrappingRow>
                 <AcknowledgedNotice post={post} />
+                {!isAdmin && post.acknowledged_revisions.length > 0 && (
+                    <Notice
+                        tone="warning"
+                        icon="pencil-outline"
+                        message={t('feed.revision.notice')}
+                    />
+                )}
                 {isAdmin && <SignOffLink post={post} />}
                 <Card>
                     <Text selectable variant="bodyLarge">
@@ -104,6 +112,12 @@ function PostDetails({ post }: PostProps) {
                     </Text>
                 </Card>
                 <PostAttachments post={post} />
+                {post.acknowledged_revisions.map((revision) => (
+                    <PostRevisionSection
+                        key={revision.number}
+                        revision={revision}
+                    />
+                ))}
             </ScrollContent>
         </Screen>
     )

@@ -9,7 +9,7 @@ import {
     selectUnsentItems,
 } from '../../store/syncQueue/selectors'
 import { buildUser } from '../../test/builders/accounts'
-import { buildPost } from '../../test/builders/posts'
+import { buildEditedPost, buildPost } from '../../test/builders/posts'
 import { buildPage, FakeApi } from '../../test/fakeApi'
 import { renderScreen } from '../../test/renderScreen'
 import { drawAndConfirmSignature } from '../../test/signature'
@@ -92,6 +92,12 @@ describe('PostScreen', () => {
                 files: [{ mimeType: 'image/png' }],
             },
         ])
+    })
+
+    it('shows the text that was signed before an edit', async () => {
+        await renderPost(buildEditedPost('First wording'))
+
+        expect(screen.getByText('First wording')).toBeOnTheScreen()
     })
 
     it('keeps the pad open when the signature cannot be stored', async () => {

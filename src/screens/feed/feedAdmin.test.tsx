@@ -85,6 +85,19 @@ describe('NewPostScreen', () => {
 })
 
 describe('EditPostScreen', () => {
+    it('sends only the changed field', async () => {
+        const { api } = await renderAsAdmin(<EditPostScreen />)
+        api.on('PATCH /posts/post-1', buildPost())
+        await userEvent.paste(screen.getByLabelText('Title'), 'Ladders')
+
+        await userEvent.press(screen.getByText('Save'))
+
+        await screen.findByText('Post saved')
+        expect(api.getRequests('PATCH /posts/post-1')[0]?.body).toEqual({
+            title: 'Ladders',
+        })
+    })
+
     it('keeps the text when the post was locked in the meantime', async () => {
         const { api } = await renderAsAdmin(<EditPostScreen />)
         api.on(

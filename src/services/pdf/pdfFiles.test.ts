@@ -1,7 +1,11 @@
 import { describe, expect, it, jest } from '@jest/globals'
 
 import { buildCompany } from '../../test/builders/accounts'
-import { buildPost, buildSignOff } from '../../test/builders/posts'
+import {
+    buildEditedPost,
+    buildPost,
+    buildSignOff,
+} from '../../test/builders/posts'
 import {
     buildCombinedReport,
     buildDailyReport,
@@ -116,7 +120,17 @@ describe('sign-off sheet PDF', () => {
             defineSignOffSheetPdf(buildPost({ revision: 2 }), [signOff]),
         )
 
-        expect(text).toContain('Read before the post was last edited')
+        expect(text).toContain('Read version 1, before the post was edited')
+    })
+
+    it('appends the text of an earlier revision that was signed', async () => {
+        const text = await getPrintedText(
+            defineSignOffSheetPdf(buildEditedPost('First wording'), [signOff]),
+        )
+
+        expect(text).toContain(
+            'Version 1, before the post was edited Ladders Toolbox talk First wording',
+        )
     })
 })
 

@@ -1,4 +1,9 @@
-import type { Post, SignOff } from '../../api/generated'
+import type {
+    MediaFile,
+    Post,
+    PostRevision,
+    SignOff,
+} from '../../api/generated'
 import { i18n } from '../../i18n/i18n'
 import {
     getResponseType,
@@ -38,6 +43,22 @@ function renderSignOffRow(
     </tr>`
 }
 
+function renderAttachmentNames(attachments: readonly MediaFile[]): Html | null {
+    const fileNames = attachments.map(({ file_name }) => file_name).join('\n')
+    return fileNames
+        ? renderTextSection(i18n.t('feed.attachments'), fileNames)
+        : null
+}
+
+function renderRevision(revision: PostRevision, context: PdfContext): Html {
+    const title = i18n.t('feed.revision.title', { number: revision.number })
+    return html`<article>
+        ${renderHeader({ companyName: context.companyName, title, subtitle: revision.title })}
+        ${renderTextSection(i18n.t(`feed.kinds.${revision.kind}`), revision.body)}
+        ${renderAttachmentNames(revision.attachments)}
+    </article>`
+}
+
 export function renderSignOffSheet(
     post: Post,
     signOffs: readonly SignOff[],
@@ -46,9 +67,6 @@ export function renderSignOffSheet(
     const title = i18n.t('feed.signOffs.title')
     const completedLabel = i18n.t(`feed.${getResponseType(post)}.completed`)
     const { completed, pending } = partitionSignOffs(signOffs)
-    const fileNames = post.attachments
-        .map(({ file_name }) => file_name)
-        .join('\n')
     const article = html`<article>
         ${renderHeader({ companyName: context.companyName, title, subtitle: post.title })}
         ${renderFacts([
@@ -67,7 +85,7 @@ export function renderSignOffSheet(
             },
         ])}
         ${renderTextSection(i18n.t(`feed.kinds.${post.kind}`), post.body)}
-        ${fileNames && renderTextSection(i18n.t('feed.attachments'), fileNames)}
+        ${renderAttachmentNames(post.attachments)}
         <h2>${i18n.t('feed.signOffs.people')}</h2>
         <table class="list">
             <thead>
@@ -82,5 +100,10 @@ export function renderSignOffSheet(
             </tbody>
         </table>
     </article>`
-    return renderDocument(title, [article])
+    return renderDocument(title, [
+        article,
+        ...post.acknowledged_revisions.map((revision) =>
+            renderRevision(revision, context),
+        ),
+    ])
 }

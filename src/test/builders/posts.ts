@@ -18,9 +18,26 @@ export function buildPost(overrides: Partial<Post> = {}): Post {
         acknowledged_at: null,
         needs_action: true,
         acknowledgement_count: 0,
+        acknowledged_revisions: [],
         created_at: '2026-12-07T07:00:00Z',
         ...overrides,
     }
+}
+
+/** A post that was edited after someone without signal had read it. */
+export function buildEditedPost(earlierBody: string): Post {
+    return buildPost({
+        revision: 2,
+        acknowledged_revisions: [
+            {
+                number: 1,
+                kind: 'toolbox',
+                title: 'Ladders',
+                body: earlierBody,
+                attachments: [],
+            },
+        ],
+    })
 }
 
 export function buildSignOff(overrides: Partial<SignOff> = {}): SignOff {

@@ -70,12 +70,16 @@ export const feed = {
         notice: 'This post is archived. Only admins see it.',
         restore: 'Restore',
     },
+    revision: {
+        title: 'Version {{number}}, before the post was edited',
+        notice: 'This post has changed since you read it. The version you read is at the end.',
+    },
     signOffs: {
         title: 'Sign-off sheet',
         people: 'People',
         name: 'Name',
         collectedBy: 'Collected by {{name}}',
-        earlierRevision: 'Read before the post was last edited',
+        earlierRevision: 'Read version {{number}}, before the post was edited',
         remind: 'Remind the rest',
         reminded_zero: 'Everyone has already been reminded this hour',
         reminded_one: 'Reminded {{count}} person',

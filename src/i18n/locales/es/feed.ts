@@ -77,12 +77,16 @@ export const feed: Translations['feed'] = {
         notice: 'Esta publicación está archivada. Solo la ven los administradores.',
         restore: 'Restaurar',
     },
+    revision: {
+        title: 'Versión {{number}}, anterior a la edición',
+        notice: 'Esta publicación ha cambiado desde que la leíste. La versión que leíste está al final.',
+    },
     signOffs: {
         title: 'Hoja de firmas',
         people: 'Personas',
         name: 'Nombre',
         collectedBy: 'Recogida por {{name}}',
-        earlierRevision: 'La leyó antes de la última edición',
+        earlierRevision: 'Leyó la versión {{number}}, anterior a la edición',
         remind: 'Recordar al resto',
         reminded_zero: 'Todos recibieron ya un recordatorio en esta hora',
         reminded_one: 'Recordatorio enviado a {{count}} persona',
