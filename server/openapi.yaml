@@ -6663,11 +6663,18 @@ components:
           description: Whether the caller is still asked to acknowledge the post.
         acknowledgement_count:
           type: integer
+        acknowledged_revisions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostRevision'
+          description: Earlier revisions that the caller, or for an admin anyone,
+            acknowledged.
         created_at:
           type: string
           format: date-time
       required:
       - acknowledged_at
+      - acknowledged_revisions
       - acknowledgement_count
       - active
       - attachment_ids
@@ -6715,6 +6722,61 @@ components:
       required:
       - body
       - kind
+      - title
+    PostRevision:
+      type: object
+      properties:
+        number:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+        kind:
+          enum:
+          - toolbox
+          - order
+          - news
+          type: string
+        title:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/MediaFile'
+      required:
+      - attachments
+      - body
+      - kind
+      - number
+      - title
+    PostRevisionRequest:
+      type: object
+      properties:
+        number:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+        kind:
+          enum:
+          - toolbox
+          - order
+          - news
+          type: string
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        body:
+          type: string
+          minLength: 1
+      required:
+      - body
+      - kind
+      - number
       - title
     Profile:
       type: object

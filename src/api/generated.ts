@@ -2693,6 +2693,13 @@ export type MediaUploadRequest = {
   id: string;
   file: Blob;
 };
+export type PostRevision = {
+  number: number;
+  kind: "toolbox" | "order" | "news";
+  title: string;
+  body: string;
+  attachments: MediaFile[];
+};
 export type Post = {
   id: string;
   kind: "toolbox" | "order" | "news";
@@ -2714,6 +2721,8 @@ export type Post = {
   /** Whether the caller is still asked to acknowledge the post. */
   needs_action: boolean;
   acknowledgement_count: number;
+  /** Earlier revisions that the caller, or for an admin anyone, acknowledged. */
+  acknowledged_revisions: PostRevision[];
   created_at: string;
 };
 export type PaginatedPostList = {

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { ActivityIndicator } from 'react-native-paper'
 
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { usePhotoPicker } from '../../hooks/usePhotoPicker'
@@ -9,35 +10,48 @@ import { Button, ButtonRow } from '../Button'
 import { Column } from '../layout'
 import { PhotoGrid } from '../PhotoGrid'
 import { FieldFrame } from './FieldFrame'
+import type { PhotosValue } from './photosSchema'
 import { useField, type Field, type FieldProps } from './useField'
 
 const MAX_PHOTO_COUNT = 20
 
-/** Holds StoredPhoto objects, which `enqueueItem` takes as its files. */
+/** Holds a `photosSchema` value, whose `items` are the files for `enqueueItem`. */
 export function PhotosField<Values extends FieldValues>(
     props: FieldProps<Values>,
 ) {
     const { t } = useTranslation()
     const { takePhoto, choosePhotos, recoverPendingPhotos } = usePhotoPicker()
     const {
-        value: photos,
+        value: { items: photos, isAdding },
         errorMessage,
         onChange,
-    }: Field<StoredPhoto[]> = useField(props)
+    }: Field<PhotosValue> = useField(props)
     const remainingCount = MAX_PHOTO_COUNT - photos.length
 
+    const setPhotos = (items: StoredPhoto[]) =>
+        onChange({ items, isAdding: false })
+    const removePhoto = ({ id }: StoredPhoto) =>
+        setPhotos(photos.filter((photo) => photo.id !== id))
     const addPhotos = useAsyncAction(
         async (getPhotos: () => Promise<StoredPhoto[]>) => {
-            const addedPhotos = await getPhotos()
-            if (addedPhotos.length > 0) {
-                onChange([...photos, ...addedPhotos].slice(0, MAX_PHOTO_COUNT))
+            onChange({ items: photos, isAdding: true })
+            try {
+                const addedPhotos = await getPhotos()
+                setPhotos([...photos, ...addedPhotos].slice(0, MAX_PHOTO_COUNT))
+            } catch (error) {
+                setPhotos(photos)
+                throw error
             }
         },
     )
 
-    const addPendingPhotos = useEffectEvent(() =>
-        addPhotos.run(recoverPendingPhotos),
-    )
+    // A restored draft has `isAdding` if Android destroyed the activity behind this field's
+    // picker. Otherwise a pending result belongs to another screen, such as a licence scan.
+    const addPendingPhotos = useEffectEvent(() => {
+        if (isAdding) {
+            addPhotos.run(recoverPendingPhotos)
+        }
+    })
     useEffect(() => addPendingPhotos(), [])
 
     return (
@@ -56,10 +70,11 @@ export function PhotosField<Values extends FieldValues>(
                 {photos.length > 0 && (
                     <PhotoGrid
                         photos={photos}
-                        onRemove={({ id }) =>
-                            onChange(photos.filter((photo) => photo.id !== id))
-                        }
+                        onRemove={isAdding ? undefined : removePhoto}
                     />
+                )}
+                {isAdding && (
+                    <ActivityIndicator aria-label={t('common.loading')} />
                 )}
                 {remainingCount > 0 && (
                     <ButtonRow>

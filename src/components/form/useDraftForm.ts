@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import type { DefaultValues, FieldValues } from 'react-hook-form'
 import type { z } from 'zod'
 
@@ -17,6 +17,7 @@ export function useDraftForm<Values extends FieldValues>(
         ...initialDraft,
     } as DefaultValues<Values>)
     const [isRestored, setIsRestored] = useState(initialDraft !== undefined)
+    const isClosedRef = useRef(false)
 
     useEffect(
         () =>
@@ -24,7 +25,7 @@ export function useDraftForm<Values extends FieldValues>(
                 formState: { values: true },
                 callback: ({ values, name }) => {
                     // A submission or a reset has no field name, and must not store the draft again.
-                    if (name !== undefined) {
+                    if (name !== undefined && !isClosedRef.current) {
                         saveDraft(values)
                     }
                 },
@@ -38,5 +39,11 @@ export function useDraftForm<Values extends FieldValues>(
         setIsRestored(false)
     }
 
-    return { form, isRestored, clearDraft, discardDraft }
+    // A draft stored after its submission would give the next record an id that is already used.
+    const closeDraft = () => {
+        isClosedRef.current = true
+        clearDraft()
+    }
+
+    return { form, isRestored, closeDraft, discardDraft }
 }

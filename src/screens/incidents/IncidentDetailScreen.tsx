@@ -78,7 +78,12 @@ function IncidentDetails({ incident }: IncidentProps) {
                 </Text>
             </Card>
             {incident.photo_ids.length > 0 && (
-                <PhotoGrid photos={incident.photo_ids.map((id) => ({ id }))} />
+                <PhotoGrid
+                    photos={
+                        incident.localPhotos ??
+                        incident.photo_ids.map((id) => ({ id }))
+                    }
+                />
             )}
             <ListCard>
                 <ListRow

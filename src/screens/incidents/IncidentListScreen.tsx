@@ -12,6 +12,7 @@ import { QueryState } from '../../components/QueryState'
 import { SiteFilterChip } from '../../components/RecordFilterChips'
 import { Screen } from '../../components/Screen'
 import { useFormatters } from '../../hooks/useFormatters'
+import { joinDetails } from '../../utils/details'
 import { useIncidentOptions } from './incidentAppearance'
 import { IncidentChips } from './IncidentChips'
 import {
@@ -81,7 +82,10 @@ function IncidentRow({ incident }: Readonly<{ incident: MergedIncident }>) {
     return (
         <ListRow
             title={incident.site_name}
-            description={`${formatDateTime(incident.at)} · ${incident.reporter_name}`}
+            description={joinDetails(
+                formatDateTime(incident.at),
+                incident.reporter_name,
+            )}
             onPress={() => router.navigate(`/incidents/${incident.id}`)}
         >
             <Column $gap="sm">

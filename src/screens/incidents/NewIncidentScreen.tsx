@@ -8,6 +8,7 @@ import { DraftNotice } from '../../components/form/DraftNotice'
 import { FieldRow } from '../../components/form/FieldRow'
 import { FormScreen } from '../../components/form/FormScreen'
 import { PhotosField } from '../../components/form/PhotosField'
+import { NO_PHOTOS, photosSchema } from '../../components/form/photosSchema'
 import { SegmentedField } from '../../components/form/SegmentedField'
 import { SelectField } from '../../components/form/SelectField'
 import { TextField } from '../../components/form/TextField'
@@ -18,7 +19,6 @@ import { useDefaultSiteId } from '../../hooks/useDefaultSiteId'
 import { useNow } from '../../hooks/useNow'
 import { useSiteOptions } from '../../hooks/useOptions'
 import { i18n } from '../../i18n/i18n'
-import type { StoredPhoto } from '../../services/photos'
 import { enqueueItem } from '../../services/syncQueue/enqueueItem'
 import { useAppDispatch } from '../../store/hooks'
 import { toInstant, toLocalDate, toLocalTime } from '../../utils/dates'
@@ -36,7 +36,7 @@ function buildIncidentSchema(timeZone: string) {
             time: z.string(),
             severity: z.enum(SEVERITIES),
             description: z.string().trim().min(1).max(MAX_DESCRIPTION_LENGTH),
-            photos: z.array(z.custom<StoredPhoto>()),
+            photos: photosSchema,
         })
         .refine(
             ({ date, time }) =>
@@ -58,7 +58,7 @@ export default function NewIncidentScreen() {
     const { severityOptions } = useIncidentOptions()
     const now = useNow()
     const today = toLocalDate(now, timezone)
-    const { form, isRestored, clearDraft, discardDraft } = useDraftForm(
+    const { form, isRestored, closeDraft, discardDraft } = useDraftForm(
         'incident',
         buildIncidentSchema(timezone),
         {
@@ -68,7 +68,7 @@ export default function NewIncidentScreen() {
             time: toLocalTime(now, timezone),
             severity: 'low',
             description: '',
-            photos: [],
+            photos: NO_PHOTOS,
         },
     )
     const { control } = form
@@ -90,15 +90,15 @@ export default function NewIncidentScreen() {
                 payload: {
                     ...fields,
                     at: toInstant(date, time, timezone),
-                    photo_ids: photos.map(({ id }) => id),
+                    photo_ids: photos.items.map(({ id }) => id),
                 },
                 label:
                     siteOptions.find(({ value }) => value === siteId)?.label ??
                     '',
-                files: photos,
+                files: photos.items,
             }),
         )
-        clearDraft()
+        closeDraft()
         showSnackbar(t('incidents.saved'))
     }
 

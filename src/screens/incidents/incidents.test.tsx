@@ -1,8 +1,10 @@
 import { expect, it } from '@jest/globals'
-import { screen, userEvent } from '@testing-library/react-native'
+import { act, screen, userEvent } from '@testing-library/react-native'
 
 import type { Incident } from '../../api/generated'
+import { enqueueItem } from '../../services/syncQueue/enqueueItem'
 import { selectQueueItems } from '../../store/syncQueue/selectors'
+import { createPhotoFile } from '../../test/builders/queueItems'
 import { buildSite } from '../../test/builders/sites'
 import { buildPage, FakeApi, NO_RESPONSE } from '../../test/fakeApi'
 import { renderScreen } from '../../test/renderScreen'
@@ -71,4 +73,27 @@ it('gives an employee no control over the status', async () => {
 
     await screen.findByText('A pallet fell.')
     expect(screen.queryByRole('radio')).not.toBeOnTheScreen()
+})
+
+it("shows an unsent incident's photo from its local file", async () => {
+    const { store, device } = await renderScreen(<IncidentDetailScreen />, {
+        params: { id: incident.id },
+    })
+    const photo = createPhotoFile(device)
+
+    await act(() =>
+        store.dispatch(
+            enqueueItem({
+                kind: 'incident',
+                payload: { ...incident, photo_ids: [photo.id] },
+                label: site.name,
+                files: [photo],
+            }),
+        ),
+    )
+
+    const image = screen.getAllByLabelText('Photo 1 of 1').at(-1)
+    expect(JSON.stringify(image?.props.source)).toContain(
+        device.files.getUri(photo.path),
+    )
 })

@@ -3,7 +3,7 @@ import {
     type Incident,
     type ListIncidentsApiArg,
 } from '../../api/generated'
-import { isUnreachableError } from '../../api/errors'
+import type { UploadFile } from '../../api/media'
 import { useCurrentUser } from '../../hooks/useCurrentUser'
 import { useIsAdmin } from '../../hooks/useIsAdmin'
 import { usePagedList } from '../../hooks/usePagedList'
@@ -18,6 +18,7 @@ export type IncidentFilters = Pick<
 
 export interface MergedIncident extends Incident {
     readonly isUnsent?: boolean
+    readonly localPhotos?: readonly UploadFile[]
 }
 
 function matchesFilters(
@@ -38,32 +39,33 @@ function useQueuedIncidents(): MergedIncident[] {
     )
 
     return items
-        .map<MergedIncident>(({ payload, label, createdAt, syncState }) => ({
-            photo_ids: [],
-            ...payload,
-            site_name: label,
-            reporter_id: user.id,
-            reporter_name: user.name,
-            status: 'open',
-            status_changed_at: null,
-            status_changed_by_name: null,
-            created_at: createdAt,
-            isUnsent: syncState === 'pending',
-        }))
+        .map<MergedIncident>(
+            ({ payload, label, files, createdAt, syncState }) => ({
+                photo_ids: [],
+                ...payload,
+                site_name: label,
+                reporter_id: user.id,
+                reporter_name: user.name,
+                status: 'open',
+                status_changed_at: null,
+                status_changed_by_name: null,
+                created_at: createdAt,
+                isUnsent: syncState === 'pending',
+                localPhotos: files,
+            }),
+        )
         .reverse()
 }
 
-/** Queued incidents, then the server's. Offline, an employee gets the stored copy of their own. */
+/** Queued incidents, then the server's. Until those load, an employee gets the stored copy. */
 export function useIncidents(filters: IncidentFilters) {
     const isAdmin = useIsAdmin()
     const query = usePagedList('listIncidents', filters)
     const storedIncidents = useAppSelector(myIncidentsQuery.selectData)
     const isMatch = (incident: Incident) => matchesFilters(incident, filters)
 
-    const canUseStoredCopy = !isAdmin && isUnreachableError(query.error)
     const sentIncidents =
-        query.data ??
-        (canUseStoredCopy ? storedIncidents?.filter(isMatch) : undefined)
+        query.data ?? (isAdmin ? undefined : storedIncidents?.filter(isMatch))
     const queuedIncidents = useQueuedIncidents()
         .filter(isMatch)
         .filter(

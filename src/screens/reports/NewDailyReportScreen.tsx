@@ -9,6 +9,7 @@ import { DraftNotice } from '../../components/form/DraftNotice'
 import { FieldRow } from '../../components/form/FieldRow'
 import { FormScreen } from '../../components/form/FormScreen'
 import { PhotosField } from '../../components/form/PhotosField'
+import { NO_PHOTOS, photosSchema } from '../../components/form/photosSchema'
 import { SelectField } from '../../components/form/SelectField'
 import { SignatureField } from '../../components/form/SignatureField'
 import { TextField } from '../../components/form/TextField'
@@ -37,7 +38,7 @@ const reportSchema = z.object({
             error: () => i18n.t('reports.form.invalidHeadcount'),
         }),
     notes: z.string().trim().min(1).max(MAX_NOTES_LENGTH),
-    photos: z.array(z.custom<UploadFile>()),
+    photos: photosSchema,
     signature: z.custom<UploadFile | null>(Boolean, {
         error: () => i18n.t('reports.form.missingSignature'),
     }),
@@ -51,7 +52,7 @@ export default function NewDailyReportScreen() {
     const dispatch = useAppDispatch()
     const showSnackbar = useSnackbar()
     const today = useToday()
-    const { form, isRestored, clearDraft, discardDraft } = useDraftForm(
+    const { form, isRestored, closeDraft, discardDraft } = useDraftForm(
         'dailyReport',
         reportSchema,
         {
@@ -60,7 +61,7 @@ export default function NewDailyReportScreen() {
             date: today,
             headcount: '',
             notes: '',
-            photos: [],
+            photos: NO_PHOTOS,
             signature: null,
         },
     )
@@ -75,10 +76,11 @@ export default function NewDailyReportScreen() {
             submitDailyReport({
                 ...values,
                 headcount: Number(values.headcount),
+                photos: values.photos.items,
                 signature,
             }),
         )
-        clearDraft()
+        closeDraft()
         return pdf
     }
 

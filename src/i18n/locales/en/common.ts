@@ -65,6 +65,7 @@ export const common = {
         remove: 'Remove photo {{number}}',
         previous: 'Previous photo',
         next: 'Next photo',
+        stillAdding: 'Wait until the photos have been added.',
         limitReached: 'You can add up to {{limit}} photos.',
         cameraDenied: 'Allow camera access to take a photo.',
         openSettings: 'Open settings',

@@ -66,6 +66,7 @@ export const common: Translations['common'] = {
         remove: 'Quitar foto {{number}}',
         previous: 'Foto anterior',
         next: 'Foto siguiente',
+        stillAdding: 'Espera a que se añadan las fotos.',
         limitReached: 'Puedes añadir hasta {{limit}} fotos.',
         cameraDenied: 'Permite el acceso a la cámara para tomar una foto.',
         openSettings: 'Abrir ajustes',
