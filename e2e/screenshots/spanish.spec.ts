@@ -62,11 +62,11 @@ test('employee tabs in Spanish', async ({ company, openApp }) => {
 })
 
 test('dashboard in Spanish', async ({ company, openApp }) => {
-    const employee = await createWorkingEmployee(company)
+    await createWorkingEmployee(company)
     const page = await openApp(company.admin, '/settings')
     await chooseSpanish(page)
 
     await page.goto('/')
-    await expect(page.getByText(employee.name).first()).toBeVisible()
+    await expect(page.getByText('1 registro')).toBeVisible()
     await captureScreen(page, 'spanish-dashboard')
 })
