@@ -24,6 +24,7 @@ const expoEnv = {
     BROWSER: 'none',
     NODE_OPTIONS: `${NODE_OPTIONS} --import=${polyfillUrl}`,
     // These three let Expo start without internet access; the last stops a DevTools download.
+    // Offline, Metro warns about manifest assets: only the manifest's icon URLs are omitted.
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
@@ -47,7 +48,8 @@ await runCommands([
     {
         name: 'metro',
         command: `expo start --dev-client --port ${METRO_PORT} --host ${DEV_HOST ? 'lan' : 'localhost'}`,
-        env: { ...expoEnv, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+        // Setting the hostname disables Metro's Host header check, so loopback leaves it unset.
+        env: { ...expoEnv, REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST },
     },
     {
         name: 'preview',

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 
-function shiftClock(offsetMs: number): void {
+function offsetClock(offsetMs: number): void {
     const getTime = () =>
         Math.round(performance.timeOrigin + performance.now() + offsetMs)
     Date.now = getTime
@@ -23,6 +23,6 @@ export async function setPhoneTime(
     instant: Date | string,
 ): Promise<void> {
     const offsetMs = new Date(instant).getTime() - Date.now()
-    await page.addInitScript(shiftClock, offsetMs)
-    await page.evaluate(shiftClock, offsetMs)
+    await page.addInitScript(offsetClock, offsetMs)
+    await page.evaluate(offsetClock, offsetMs)
 }
