@@ -73,7 +73,7 @@ def add_shift_rows(
             dashboard.late.append(late_row)
         if early_leave_row := find_early_leave_row(attendance):
             dashboard.early_leave.append(early_leave_row)
-    elif attendance.is_on_leave:
+    elif attendance.has_leave_started(now):
         return
     elif now >= shift.end:
         dashboard.absent.append(build_shift_row(shift))

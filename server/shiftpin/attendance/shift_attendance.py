@@ -3,11 +3,11 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from shiftpin.companies.models import Company
 from shiftpin.core.time import get_local_date
-from shiftpin.scheduling.leave_conflicts import find_shift_ids_on_leave
+from shiftpin.scheduling.leave_conflicts import find_leave_starts
 from shiftpin.scheduling.models import Shift
 from shiftpin.timekeeping.flags import MISSING_CLOCK_OUT_THRESHOLD
 from shiftpin.timekeeping.models import TimeEntry, TimeEntryStatus
@@ -18,7 +18,11 @@ class ShiftAttendance:
     shift: Shift
     # Ordered by start.
     entries: list[TimeEntry]
-    is_on_leave: bool
+    leave_start: datetime | None
+
+    def has_leave_started(self, at: datetime) -> bool:
+        """A night shift that runs into a day of leave must still be attended until midnight."""
+        return self.leave_start is not None and self.leave_start <= at
 
 
 def is_entry_for_shift(entry: TimeEntry, shift: Shift) -> bool:
@@ -47,7 +51,7 @@ def load_attendance(*, company: Company, shifts: Sequence[Shift]) -> list[ShiftA
     for entry in entries:
         entries_by_user_id[entry.user_id].append(entry)
 
-    shift_ids_on_leave = find_shift_ids_on_leave(company=company, shifts=shifts)
+    leave_start_by_shift_id = find_leave_starts(company=company, shifts=shifts)
     return [
         ShiftAttendance(
             shift=shift,
@@ -56,7 +60,7 @@ def load_attendance(*, company: Company, shifts: Sequence[Shift]) -> list[ShiftA
                 for entry in entries_by_user_id[shift.user_id]
                 if is_entry_for_shift(entry, shift)
             ],
-            is_on_leave=shift.id in shift_ids_on_leave,
+            leave_start=leave_start_by_shift_id.get(shift.id),
         )
         for shift in shifts
     ]

@@ -17,10 +17,10 @@ def get_leave_interval(leave_request: LeaveRequest, zone: ZoneInfo) -> tuple[dat
     )
 
 
-def find_shift_ids_on_leave(*, company: Company, shifts: Sequence[Shift]) -> set[UUID]:
-    """Return the ids of the `shifts` that overlap a day of their user's approved leave."""
+def find_leave_starts(*, company: Company, shifts: Sequence[Shift]) -> dict[UUID, datetime]:
+    """Map the id of each shift that overlaps approved leave to the start of that leave."""
     if not shifts:
-        return set()
+        return {}
     zone = company.zone_info
     leave_requests = (
         LeaveRequest.objects.approved()
@@ -34,9 +34,13 @@ def find_shift_ids_on_leave(*, company: Company, shifts: Sequence[Shift]) -> set
     for leave_request in leave_requests:
         intervals_by_user_id[leave_request.user_id].append(get_leave_interval(leave_request, zone))
 
-    return {
-        shift.id
-        for shift in shifts
-        for leave_start, leave_end in intervals_by_user_id[shift.user_id]
-        if leave_start < shift.end and shift.start < leave_end
-    }
+    leave_start_by_shift_id = {}
+    for shift in shifts:
+        leave_starts = [
+            leave_start
+            for leave_start, leave_end in intervals_by_user_id[shift.user_id]
+            if leave_start < shift.end and shift.start < leave_end
+        ]
+        if leave_starts:
+            leave_start_by_shift_id[shift.id] = min(leave_starts)
+    return leave_start_by_shift_id

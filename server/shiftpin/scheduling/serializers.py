@@ -9,7 +9,7 @@ from shiftpin.companies.fields import CompanyRelatedField
 from shiftpin.companies.models import User
 from shiftpin.companies.users import get_request_user
 from shiftpin.core.serializers import BaseModelSerializer, CalendarDateField
-from shiftpin.scheduling.leave_conflicts import find_shift_ids_on_leave
+from shiftpin.scheduling.leave_conflicts import find_leave_starts
 from shiftpin.scheduling.models import MAX_SHIFT_DURATION, Shift
 from shiftpin.scheduling.shifts import calculate_shift_interval
 from shiftpin.scheduling.weeks import SkipReason
@@ -75,7 +75,7 @@ class ShiftListSerializer(serializers.ListSerializer[Shift]):
     def to_representation(self, data: Any) -> list[Any]:
         shifts = list(data)
         company = get_request_user(self.context["request"]).company
-        self.shift_ids_on_leave = find_shift_ids_on_leave(company=company, shifts=shifts)
+        self.shift_ids_on_leave = set(find_leave_starts(company=company, shifts=shifts))
         return super().to_representation(shifts)
 
 
@@ -111,7 +111,7 @@ class ShiftSerializer(BaseShiftSerializer):
         """Whether the shift overlaps the employee's approved leave."""
         if isinstance(self.parent, ShiftListSerializer):
             return shift.id in self.parent.shift_ids_on_leave
-        return shift.id in find_shift_ids_on_leave(company=shift.company, shifts=[shift])
+        return shift.id in find_leave_starts(company=shift.company, shifts=[shift])
 
     def validate_user_id(self, user: User) -> User:
         if user != self.get_stored_value("user"):

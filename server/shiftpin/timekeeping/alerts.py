@@ -1,7 +1,7 @@
 """Raises each alert once, and notifies the site's admins."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from django.db.models import Case, Exists, OuterRef, Q, QuerySet, When
 from django.utils.functional import Promise
@@ -103,7 +103,8 @@ def raise_missed_clock_in_alert(*, shift: Shift, at: datetime) -> None:
     raise_alert(
         Alert(
             kind=AlertKind.MISSED_CLOCK,
-            cause_id=shift.id,
+            # The cause includes the start, so a postponed shift can raise another alert.
+            cause_id=uuid5(shift.id, str(shift.start.timestamp())),
             user=shift.user,
             site=shift.site,
             shift=shift,
@@ -137,6 +138,10 @@ def annotate_resolved(alerts: QuerySet[Alert]) -> QuerySet[Alert]:
     entries_naming_shift = entries.filter(shift=OuterRef("shift"))
     entries_overlapping_shift = entries.overlapping(
         user_id=OuterRef("user"), start=OuterRef("shift__start"), end=OuterRef("shift__end")
+    ).exclude(
+        # As on the dashboard, an earlier day's missing clock-out does not cover the shift.
+        end__isnull=True,
+        start__lte=OuterRef("shift__start") - MISSING_CLOCK_OUT_THRESHOLD,
     )
     return alerts.annotate(
         resolved=Case(

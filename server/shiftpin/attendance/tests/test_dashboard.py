@@ -27,11 +27,6 @@ def get_statuses(get_dashboard):
     return send_request
 
 
-@pytest.fixture
-def night_shift(employee):
-    return ShiftFactory(user=employee, start="2026-12-07T22:00Z", end="2026-12-08T06:00Z")
-
-
 def test_clock_in_at_the_end_of_grace_is_on_time(get_statuses, shift):
     create_entry(shift, "09:05:00")
 
@@ -107,7 +102,7 @@ def test_rejected_manual_entry_does_not_count(get_statuses, shift):
     assert get_statuses("2026-12-07T18:00Z") == {"absent"}
 
 
-def test_two_shifts_in_one_day_are_judged_separately(get_dashboard, employee, shift):
+def test_two_shifts_in_one_day_are_evaluated_separately(get_dashboard, employee, shift):
     evening_shift = ShiftFactory(user=employee, start="2026-12-07T19:00Z", end="2026-12-07T21:00Z")
     create_entry(shift, "09:00", "17:00")
 
@@ -154,6 +149,24 @@ def test_leave_approved_afterwards_is_not_absent(get_statuses, admin_client, emp
         admin_client.post(f"/leave-requests/{leave_request.id}/approve")
 
     assert get_statuses("2026-12-09T10:00Z", date="2026-12-07") == {"on_leave"}
+
+
+@pytest.mark.parametrize(
+    ("now", "expected_statuses"),
+    [("2026-12-07T23:00Z", {"not_arrived"}), ("2026-12-08T07:00Z", {"on_leave"})],
+)
+def test_night_shift_is_due_until_leave_starts(
+    get_statuses, employee, night_shift, now, expected_statuses
+):
+    ApprovedLeaveFactory(user=employee, start_date="2026-12-08")
+
+    assert get_statuses(now) == expected_statuses
+
+
+def test_night_shift_that_starts_on_leave_is_not_absent(get_statuses, employee, night_shift):
+    ApprovedLeaveFactory(user=employee, start_date="2026-12-07")
+
+    assert get_statuses("2026-12-08T07:00Z") == set()
 
 
 def test_pending_leave_is_absent(get_statuses, employee, shift):

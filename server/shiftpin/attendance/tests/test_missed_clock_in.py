@@ -58,6 +58,25 @@ def test_approved_leave_prevents_the_alert(list_alerts, employee, shift):
     assert list_alerts() == []
 
 
+def test_leave_from_the_next_day_does_not_prevent_the_alert(list_alerts, employee, night_shift):
+    ApprovedLeaveFactory(user=employee, start_date="2026-12-08")
+
+    run_task("2026-12-07T22:30Z")
+
+    assert len(list_alerts()) == 1
+
+
+def test_postponed_shift_that_is_missed_again_raises_another_alert(
+    list_alerts, admin_client, shift
+):
+    run_task("2026-12-07T09:30Z")
+    admin_client.patch(f"/shifts/{shift.id}", {"start": "2026-12-07T13:00Z"})
+
+    run_task("2026-12-07T13:30Z")
+
+    assert len(list_alerts()) == 2
+
+
 @pytest.mark.parametrize("status", ["draft", "cancelled"])
 def test_unpublished_shift_raises_no_alert(list_alerts, employee, status):
     ShiftFactory(user=employee, start="2026-12-07T09:00Z", status=status)
@@ -73,3 +92,12 @@ def test_offline_clock_in_resolves_the_alert(list_alerts, shift):
     create_entry(shift, "08:58")
 
     assert list_alerts()[0]["resolved"] is True
+
+
+def test_previous_days_open_entry_does_not_resolve_the_alert(list_alerts, employee, shift):
+    create_entry(shift, "09:00")
+    ShiftFactory(user=employee, start="2026-12-08T09:00Z")
+
+    run_task("2026-12-08T09:30Z")
+
+    assert list_alerts()[0]["resolved"] is False
