@@ -1453,6 +1453,7 @@ paths:
           type: string
           enum:
           - approved
+          - cancelled
           - declined
           - pending
           - withdrawn
@@ -1546,10 +1547,38 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /leave-requests/{id}/cancel:
+    post:
+      operationId: cancelLeaveRequest
+      description: Cancel approved leave.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - leave-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeaveReviewRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /leave-requests/{id}/decline:
     post:
       operationId: declineLeaveRequest
-      description: Decline a pending request, or cancel approved leave.
       parameters:
       - in: path
         name: id
@@ -5505,6 +5534,7 @@ components:
           - approved
           - declined
           - withdrawn
+          - cancelled
           type: string
         reviewer_name:
           type: string

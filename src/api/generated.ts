@@ -604,6 +604,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["leave-requests"],
       }),
+      cancelLeaveRequest: build.mutation<
+        CancelLeaveRequestApiResponse,
+        CancelLeaveRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-requests/${queryArg.id}/cancel`,
+          method: "POST",
+          body: queryArg.leaveReviewRequest,
+        }),
+        invalidatesTags: ["leave-requests"],
+      }),
       declineLeaveRequest: build.mutation<
         DeclineLeaveRequestApiResponse,
         DeclineLeaveRequestApiArg
@@ -1633,7 +1644,7 @@ export type ListLeaveRequestsApiArg = {
   endDate?: string;
   pageSize?: number;
   startDate?: string;
-  status?: "approved" | "declined" | "pending" | "withdrawn";
+  status?: "approved" | "cancelled" | "declined" | "pending" | "withdrawn";
   userId?: string;
 };
 export type CreateLeaveRequestApiResponse = /** status 201  */ LeaveRequest;
@@ -1646,6 +1657,11 @@ export type GetLeaveRequestApiArg = {
 };
 export type ApproveLeaveRequestApiResponse = /** status 200  */ LeaveRequest;
 export type ApproveLeaveRequestApiArg = {
+  id: string;
+  leaveReviewRequest: LeaveReviewRequest;
+};
+export type CancelLeaveRequestApiResponse = /** status 200  */ LeaveRequest;
+export type CancelLeaveRequestApiArg = {
   id: string;
   leaveReviewRequest: LeaveReviewRequest;
 };
@@ -2601,7 +2617,7 @@ export type LeaveRequest = {
   /** Inclusive. */
   end_date: string;
   note: string;
-  status: "pending" | "approved" | "declined" | "withdrawn";
+  status: "pending" | "approved" | "declined" | "withdrawn" | "cancelled";
   reviewer_name: string | null;
   reviewed_at: string | null;
   review_comment: string;
@@ -3497,6 +3513,7 @@ export const {
   useCreateLeaveRequestMutation,
   useGetLeaveRequestQuery,
   useApproveLeaveRequestMutation,
+  useCancelLeaveRequestMutation,
   useDeclineLeaveRequestMutation,
   useWithdrawLeaveRequestMutation,
   useListLicencesQuery,

@@ -13,13 +13,6 @@ from shiftpin.notifications.live_updates import publish_resource_change
 
 Status = LeaveRequest.Status
 
-PREVIOUS_STATUSES_BY_STATUS = {
-    Status.APPROVED: {Status.PENDING},
-    # Declining approved leave is how an admin cancels it when plans change.
-    Status.DECLINED: {Status.PENDING, Status.APPROVED},
-    Status.WITHDRAWN: {Status.PENDING},
-}
-
 
 def publish_leave_change(leave_request: LeaveRequest) -> None:
     publish_resource_change(
@@ -67,7 +60,12 @@ def set_status(leave_request: LeaveRequest, status: LeaveRequest.Status) -> None
     """Set `status` on the instance if the stored status allows it; needs a transaction."""
     lock_user(leave_request.user_id)
     leave_request.refresh_from_db(fields=["status"])
-    if leave_request.status not in PREVIOUS_STATUSES_BY_STATUS[status]:
+    if status == Status.CANCELLED:
+        if leave_request.status != Status.APPROVED:
+            raise ConflictError(
+                _("Only approved leave can be cancelled."), code="leave_not_approved"
+            )
+    elif leave_request.status != Status.PENDING:
         raise ConflictError(
             _("This request has already been answered or withdrawn."), code="leave_not_pending"
         )

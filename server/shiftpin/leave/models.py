@@ -30,6 +30,7 @@ class LeaveRequest(CompanyModel):
         APPROVED = "approved"
         DECLINED = "declined"
         WITHDRAWN = "withdrawn"
+        CANCELLED = "cancelled"
 
     user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="leave_requests")
     type = models.CharField(max_length=16, choices=Type.choices)

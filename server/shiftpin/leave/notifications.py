@@ -12,6 +12,7 @@ TITLE_BY_STATUS: dict[str, Promise] = {
     LeaveRequest.Status.WITHDRAWN: _("%(name)s withdrew a leave request"),
     LeaveRequest.Status.APPROVED: _("Your leave was approved"),
     LeaveRequest.Status.DECLINED: _("Your leave was declined"),
+    LeaveRequest.Status.CANCELLED: _("Your leave was cancelled"),
 }
 
 

@@ -63,8 +63,13 @@ class LeaveRequestViewSet(
     @extend_schema(request=LeaveReviewSerializer)
     @action(detail=True, methods=["post"], url_path="decline", permission_classes=[IsAdmin])
     def decline_leave_request(self, request: Request, pk: str) -> Response:
-        """Decline a pending request, or cancel approved leave."""
         return self.save_review(LeaveRequest.Status.DECLINED)
+
+    @extend_schema(request=LeaveReviewSerializer)
+    @action(detail=True, methods=["post"], url_path="cancel", permission_classes=[IsAdmin])
+    def cancel_leave_request(self, request: Request, pk: str) -> Response:
+        """Cancel approved leave."""
+        return self.save_review(LeaveRequest.Status.CANCELLED)
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="withdraw")

@@ -6,13 +6,10 @@ import { IconText } from '../../components/IconText'
 import { ListRow } from '../../components/ListRow'
 import { SecondaryText } from '../../components/typography'
 import { UserAvatar } from '../../components/UserAvatar'
-import { useCompany } from '../../hooks/useCompany'
+import { useEventTimeFormatter } from '../../hooks/useEventTimeFormatter'
 import { useFormatters } from '../../hooks/useFormatters'
 import type { Tone } from '../../theme/tones'
-import { toLocalDate } from '../../utils/dates'
 import { joinDetails } from '../../utils/details'
-
-const NO_BREAK_SPACE = '\u00a0'
 
 const TONE_BY_KIND: Record<Alert['kind'], Tone> = {
     left_site: 'error',
@@ -46,14 +43,10 @@ function getAlertPath({ time_entry_id, shift_id }: Alert): string {
 
 export function AlertRow({ alert, displayedDate }: AlertRowProps) {
     const { t } = useTranslation()
-    const { timezone } = useCompany()
-    const { formatDateTime, formatDistance, formatTime } = useFormatters()
+    const { formatDistance } = useFormatters()
+    const formatEventTime = useEventTimeFormatter(displayedDate)
     const [markAlertRead] = useMarkAlertReadMutation()
 
-    const time =
-        toLocalDate(alert.at, timezone) === displayedDate
-            ? formatTime(alert.at)
-            : formatDateTime(alert.at)
     const location =
         alert.kind === 'outside_fence' && alert.distance_m !== null
             ? t('alerts.distanceFromSite', {
@@ -75,10 +68,7 @@ export function AlertRow({ alert, displayedDate }: AlertRowProps) {
             title={t(`alerts.messages.${getMessageKey(alert)}`, {
                 name: alert.user_name,
             })}
-            description={joinDetails(
-                location,
-                time.replaceAll(' ', NO_BREAK_SPACE),
-            )}
+            description={joinDetails(location, formatEventTime(alert.at))}
             leading={
                 <UserAvatar
                     name={alert.user_name}

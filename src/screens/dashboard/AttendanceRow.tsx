@@ -8,9 +8,8 @@ import { ListRow } from '../../components/ListRow'
 import { UserAvatar } from '../../components/UserAvatar'
 import { useDevice } from '../../context/DeviceProvider'
 import { useSnackbar } from '../../context/SnackbarProvider'
-import { useCompany } from '../../hooks/useCompany'
+import { useEventTimeFormatter } from '../../hooks/useEventTimeFormatter'
 import { useFormatters } from '../../hooks/useFormatters'
-import { toLocalDate } from '../../utils/dates'
 import { ATTENDANCE_APPEARANCE, type AttendanceStatus } from './attendance'
 
 interface AttendanceRowProps {
@@ -56,25 +55,15 @@ function CallButton({ row }: Pick<AttendanceRowProps, 'row'>) {
 
 export function AttendanceRow({ row, status, date }: AttendanceRowProps) {
     const { t } = useTranslation()
-    const { timezone } = useCompany()
-    const {
-        formatDate,
-        formatDateTime,
-        formatMinutes,
-        formatTime,
-        formatTimeRange,
-    } = useFormatters()
+    const { formatDate, formatMinutes, formatTimeRange } = useFormatters()
+    const formatEventTime = useEventTimeFormatter(date)
     const appearance = ATTENDANCE_APPEARANCE[status]
 
-    const formatClockTime = (instant: string) =>
-        toLocalDate(instant, timezone) === date
-            ? formatTime(instant)
-            : formatDateTime(instant)
     const clockInstant =
         status === 'early_leave' ? row.time_entry_end : row.time_entry_start
     const detail = t(`dashboard.details.${status}`, {
         duration: formatMinutes(row.minutes ?? 0),
-        time: clockInstant ? formatClockTime(clockInstant) : '',
+        time: clockInstant ? formatEventTime(clockInstant) : '',
         date: row.leave_end_date ? formatDate(row.leave_end_date) : '',
     })
     const shiftTimes =

@@ -3,6 +3,7 @@ import { z } from 'zod'
 
 import {
     useApproveLeaveRequestMutation,
+    useCancelLeaveRequestMutation,
     useDeclineLeaveRequestMutation,
     useWithdrawLeaveRequestMutation,
     type LeaveRequest,
@@ -22,6 +23,10 @@ const declineSchema = z.object({ review_comment: z.string().max(1000) })
 
 interface LeaveActionProps {
     readonly leaveRequest: LeaveRequest
+}
+
+interface ReviewButtonProps extends LeaveActionProps {
+    readonly action: 'decline' | 'cancel'
 }
 
 export function ApproveButton({ leaveRequest }: LeaveActionProps) {
@@ -48,33 +53,34 @@ export function ApproveButton({ leaveRequest }: LeaveActionProps) {
     )
 }
 
-/** Declines a pending request, or cancels approved leave. */
-export function DeclineButton({ leaveRequest }: LeaveActionProps) {
+/** Asks for an optional reason, then declines a pending request or cancels approved leave. */
+export function ReviewButton({ leaveRequest, action }: ReviewButtonProps) {
     const { t } = useTranslation()
     const showSnackbar = useSnackbar()
     const sheet = useDisclosure()
     const [declineLeaveRequest] = useDeclineLeaveRequestMutation()
-    const textKey =
-        leaveRequest.status === 'approved' ? 'leave.cancel' : 'leave.decline'
+    const [cancelLeaveRequest] = useCancelLeaveRequestMutation()
+    const sendReview =
+        action === 'cancel' ? cancelLeaveRequest : declineLeaveRequest
 
     const form = useValidatedForm(declineSchema, { review_comment: '' })
     const submission = useFormSubmission(form, async (values) => {
-        await declineLeaveRequest({
+        await sendReview({
             id: leaveRequest.id,
             leaveReviewRequest: values,
         }).unwrap()
-        showSnackbar(t(`${textKey}.done`))
+        showSnackbar(t(`leave.${action}.done`))
         sheet.close()
     })
 
     return (
         <>
             <Button mode="outlined" onPress={sheet.open}>
-                {t(`${textKey}.action`)}
+                {t(`leave.${action}.action`)}
             </Button>
             {sheet.isOpen && (
                 <Sheet
-                    title={t(`${textKey}.confirmTitle`)}
+                    title={t(`leave.${action}.confirmTitle`)}
                     subtitle={t('leave.willBeTold', {
                         name: leaveRequest.user_name,
                     })}
@@ -87,7 +93,7 @@ export function DeclineButton({ leaveRequest }: LeaveActionProps) {
                         multiline
                     />
                     <SubmitButton
-                        label={t(`${textKey}.confirm`)}
+                        label={t(`leave.${action}.confirm`)}
                         submission={submission}
                     />
                 </Sheet>

@@ -73,12 +73,10 @@ function ReviewCard({ leaveRequest }: LeaveRequestProps) {
     return (
         <ListCard>
             <ListRow
-                title={t(
-                    status === 'approved'
-                        ? 'leave.approvedBy'
-                        : 'leave.declinedBy',
-                    { name: reviewer_name },
-                )}
+                title={t('leave.reviewedBy', {
+                    status: t(`leave.statuses.${status}`),
+                    name: reviewer_name,
+                })}
                 description={formatDateTime(reviewed_at)}
                 leading={<IconAvatar {...LEAVE_STATUS_APPEARANCE[status]} />}
             >

@@ -11,6 +11,7 @@ import { EmployeeFilterChip } from '../../components/RecordFilterChips'
 import { Screen } from '../../components/Screen'
 import { useIsAdmin } from '../../hooks/useIsAdmin'
 import { usePagedList } from '../../hooks/usePagedList'
+import { sortByStartDate } from './leaveRequests'
 import { LeaveRow } from './LeaveRow'
 
 export default function LeaveListScreen() {
@@ -46,7 +47,7 @@ export default function LeaveListScreen() {
                                     {
                                         key: 'pending',
                                         title: t('leave.sections.pending'),
-                                        items: pendingRequests,
+                                        items: sortByStartDate(pendingRequests),
                                     },
                                     {
                                         key: 'closed',

@@ -8,7 +8,7 @@ import { QueryState } from '../../components/QueryState'
 import { Screen } from '../../components/Screen'
 import { ScrollContent } from '../../components/ScrollContent'
 import { useIsAdmin } from '../../hooks/useIsAdmin'
-import { ApproveButton, DeclineButton, WithdrawButton } from './LeaveActions'
+import { ApproveButton, ReviewButton, WithdrawButton } from './LeaveActions'
 import { LeaveDetails } from './LeaveDetails'
 
 function renderActions(
@@ -16,13 +16,16 @@ function renderActions(
     isAdmin: boolean,
 ): ReactElement | null {
     const isPending = leaveRequest.status === 'pending'
-    if (isAdmin && (isPending || leaveRequest.status === 'approved')) {
+    if (isAdmin && isPending) {
         return (
             <ButtonRow>
-                <DeclineButton leaveRequest={leaveRequest} />
-                {isPending && <ApproveButton leaveRequest={leaveRequest} />}
+                <ReviewButton leaveRequest={leaveRequest} action="decline" />
+                <ApproveButton leaveRequest={leaveRequest} />
             </ButtonRow>
         )
+    }
+    if (isAdmin && leaveRequest.status === 'approved') {
+        return <ReviewButton leaveRequest={leaveRequest} action="cancel" />
     }
     return isPending ? <WithdrawButton leaveRequest={leaveRequest} /> : null
 }

@@ -4,6 +4,7 @@ import { screen, userEvent } from '@testing-library/react-native'
 import { buildAdmin } from '../../test/builders/accounts'
 import { buildLeaveRequest } from '../../test/builders/leaveRequests'
 import { buildErrorResponse, buildPage, FakeApi } from '../../test/fakeApi'
+import { pressControl } from '../../test/interactions'
 import { renderScreen } from '../../test/renderScreen'
 import LeaveListScreen from './LeaveListScreen'
 import LeaveRequestScreen from './LeaveRequestScreen'
@@ -69,12 +70,8 @@ describe('a request', () => {
             )
         await renderScreen(<LeaveRequestScreen />, { api, params })
 
-        await userEvent.press(
-            await screen.findByRole('button', { name: 'Withdraw request' }),
-        )
-        await userEvent.press(
-            await screen.findByRole('button', { name: 'Withdraw' }),
-        )
+        await pressControl('Withdraw request')
+        await pressControl('Withdraw')
 
         expect(await screen.findByText('Request withdrawn')).toBeOnTheScreen()
     })
@@ -92,9 +89,72 @@ describe('a request', () => {
             screen.queryByRole('button', { name: 'Withdraw request' }),
         ).toBeNull()
     })
+
+    it('can be cancelled by an admin once it is approved', async () => {
+        const api = new FakeApi()
+            .on(
+                'GET /leave-requests/leave-1',
+                buildLeaveRequest({ status: 'approved' }),
+            )
+            .on(
+                'POST /leave-requests/leave-1/cancel',
+                buildLeaveRequest({ status: 'cancelled' }),
+            )
+        await renderScreen(<LeaveRequestScreen />, {
+            api,
+            params,
+            user: buildAdmin(),
+        })
+
+        await pressControl('Cancel leave')
+        await pressControl('Yes, cancel it')
+
+        expect(await screen.findByText('Leave cancelled')).toBeOnTheScreen()
+    })
+
+    it('names the admin who cancelled it', async () => {
+        const api = new FakeApi().on(
+            'GET /leave-requests/leave-1',
+            buildLeaveRequest({
+                status: 'cancelled',
+                reviewer_name: 'Sam Carter',
+                reviewed_at: '2026-12-07T07:00:00Z',
+            }),
+        )
+
+        await renderScreen(<LeaveRequestScreen />, { api, params })
+
+        expect(
+            await screen.findByText('Cancelled by Sam Carter'),
+        ).toBeOnTheScreen()
+    })
 })
 
 describe('the list', () => {
+    it('starts with the pending request that begins soonest', async () => {
+        const api = new FakeApi().on(
+            'GET /leave-requests',
+            buildPage([
+                buildLeaveRequest({
+                    id: 'leave-2',
+                    start_date: '2026-12-21',
+                    end_date: '2026-12-22',
+                }),
+                buildLeaveRequest({
+                    start_date: '2026-12-08',
+                    end_date: '2026-12-09',
+                }),
+            ]),
+        )
+
+        await renderScreen(<LeaveListScreen />, { api })
+
+        const [firstRow] = await screen.findAllByRole('button', {
+            name: /Pending/,
+        })
+        expect(firstRow).toHaveTextContent(/Dec 8 – 9/)
+    })
+
     it('shows a pending request that is not on the first page', async () => {
         const api = new FakeApi().on('GET /leave-requests', ({ params }) =>
             buildPage(params.status === 'pending' ? [buildLeaveRequest()] : []),

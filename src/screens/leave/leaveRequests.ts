@@ -26,11 +26,20 @@ export const LEAVE_STATUS_APPEARANCE: Record<
     approved: { tone: 'success', icon: 'check' },
     declined: { tone: 'error', icon: 'close' },
     withdrawn: { tone: 'secondary', icon: 'undo' },
+    cancelled: { tone: 'error', icon: 'cancel' },
 }
 
 /** Counts calendar days, including the first and the last. */
 export function countLeaveDays({ start_date, end_date }: DateRange): number {
     return countDaysBetween(start_date, end_date) + 1
+}
+
+export function sortByStartDate(
+    leaveRequests: readonly LeaveRequest[],
+): LeaveRequest[] {
+    return [...leaveRequests].sort((first, second) =>
+        first.start_date.localeCompare(second.start_date),
+    )
 }
 
 /** Returns a formatter that adds the year to leave outside the current year. */

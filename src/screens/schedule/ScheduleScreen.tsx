@@ -48,12 +48,16 @@ export default function ScheduleScreen() {
     const period = usePeriod(isAdmin ? 'day' : 'week')
     const filterBar = useDisclosure()
     const copySheet = useDisclosure()
-    const [selectedFilters, setSelectedFilters] = useState<ScheduleFilters>({})
+    const [filters, setFilters] = useState<ScheduleFilters>({})
     useLinkedDate(period)
 
-    const filters = filterBar.isOpen ? selectedFilters : {}
     const week = getWeekRange(period.date, first_weekday)
     const shiftsQuery = useWeekShifts(week, filters)
+
+    const removeFilters = () => {
+        setFilters({})
+        filterBar.close()
+    }
 
     const adminActions = (
         <>
@@ -62,7 +66,7 @@ export default function ScheduleScreen() {
                     icon="filter-variant-remove"
                     tone="primary"
                     label={t('schedule.removeFilters')}
-                    onPress={filterBar.close}
+                    onPress={removeFilters}
                 />
             ) : (
                 <IconButton
@@ -99,13 +103,13 @@ export default function ScheduleScreen() {
                     <SiteFilterChip
                         value={filters.site_id}
                         onChange={(site_id) =>
-                            setSelectedFilters({ ...filters, site_id })
+                            setFilters({ ...filters, site_id })
                         }
                     />
                     <EmployeeFilterChip
                         value={filters.user_id}
                         onChange={(user_id) =>
-                            setSelectedFilters({ ...filters, user_id })
+                            setFilters({ ...filters, user_id })
                         }
                     />
                 </FilterBar>

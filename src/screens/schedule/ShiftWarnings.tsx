@@ -32,6 +32,7 @@ export function ShiftWarnings({ userIds, intervals }: ShiftWarningsProps) {
     const leaveQuery = useListLeaveRequestsQuery({
         status: 'approved',
         startDate: toLocalDate(Math.min(...starts), timezone),
+        endDate: toLocalDate(Math.max(...lastInstants), timezone),
     })
     const leaveRequests = (leaveQuery.data?.results ?? []).filter(
         (leaveRequest) =>

@@ -12,6 +12,11 @@ def leave_request(employee):
     return LeaveRequestFactory(user=employee, start_date="2026-12-07", end_date="2026-12-09")
 
 
+@pytest.fixture
+def approved_leave(employee):
+    return ApprovedLeaveFactory(user=employee)
+
+
 def request_leave(client, **fields):
     body = {"type": "annual", "start_date": "2026-12-09", "end_date": "2026-12-11"}
     return client.post("/leave-requests", body | fields)
@@ -21,7 +26,7 @@ def post_action(client, leave_request, action, **body):
     return client.post(f"/leave-requests/{leave_request.id}/{action}", body)
 
 
-def test_new_request_is_pending_whatever_the_body_says(employee_client):
+def test_new_request_ignores_a_submitted_status(employee_client):
     assert request_leave(employee_client, status="approved").json()["status"] == "pending"
 
 
@@ -55,7 +60,8 @@ def test_overlap_error_names_the_other_request(employee_client, leave_request):
 
 
 @pytest.mark.parametrize(
-    ("status", "expected_status_code"), [("approved", 409), ("declined", 201), ("withdrawn", 201)]
+    ("status", "expected_status_code"),
+    [("approved", 409), ("declined", 201), ("withdrawn", 201), ("cancelled", 201)],
 )
 def test_overlap_depends_on_status(employee_client, employee, status, expected_status_code):
     LeaveRequestFactory(user=employee, start_date="2026-12-10", status=status)
@@ -97,14 +103,31 @@ def test_decline_keeps_the_reviewer_and_comment(admin_client, leave_request):
     assert (result["reviewer_name"], result["review_comment"]) == ("Sam Carter", "No cover")
 
 
-def test_approved_leave_can_be_declined(admin_client, leave_request):
-    post_action(admin_client, leave_request, "approve")
+def test_stale_decline_does_not_revoke_an_approval(admin_client, approved_leave):
+    response = post_action(admin_client, approved_leave, "decline")
 
-    assert post_action(admin_client, leave_request, "decline").json()["status"] == "declined"
+    assert get_error(response) == (409, "leave_not_pending", None)
 
 
-def test_employee_cannot_approve_own_request(employee_client, leave_request):
-    assert post_action(employee_client, leave_request, "approve").status_code == 403
+def test_approved_leave_can_be_cancelled(admin_client, approved_leave):
+    assert post_action(admin_client, approved_leave, "cancel").json()["status"] == "cancelled"
+
+
+def test_cancelling_notifies_the_employee(admin_client, employee, approved_leave):
+    post_action(admin_client, approved_leave, "cancel")
+
+    assert employee.notifications.get().title == "Your leave was cancelled"
+
+
+def test_pending_request_cannot_be_cancelled(admin_client, leave_request):
+    response = post_action(admin_client, leave_request, "cancel")
+
+    assert get_error(response) == (409, "leave_not_approved", None)
+
+
+@pytest.mark.parametrize("action", ["approve", "decline", "cancel"])
+def test_employee_cannot_review_own_request(employee_client, leave_request, action):
+    assert post_action(employee_client, leave_request, action).status_code == 403
 
 
 def test_withdrawing_notifies_admins(employee_client, admin, leave_request):
@@ -121,10 +144,8 @@ def test_withdrawn_request_cannot_be_approved(admin_client, employee_client, lea
     assert get_error(response) == (409, "leave_not_pending", None)
 
 
-def test_approved_request_cannot_be_withdrawn(admin_client, employee_client, leave_request):
-    post_action(admin_client, leave_request, "approve")
-
-    response = post_action(employee_client, leave_request, "withdraw")
+def test_approved_request_cannot_be_withdrawn(employee_client, approved_leave):
+    response = post_action(employee_client, approved_leave, "withdraw")
 
     assert get_error(response) == (409, "leave_not_pending", None)
 

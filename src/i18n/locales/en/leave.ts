@@ -8,8 +8,7 @@ export const leave = {
     dayCount_one: '{{count}} day',
     dayCount_other: '{{count}} days',
     requestedAt: 'Asked {{time}}',
-    approvedBy: 'Approved by {{name}}',
-    declinedBy: 'Declined by {{name}}',
+    reviewedBy: '{{status}} by {{name}}',
     willBeTold: '{{name}} will be told.',
     reason: 'Reason (optional)',
     types: {
@@ -23,6 +22,7 @@ export const leave = {
         approved: 'Approved',
         declined: 'Declined',
         withdrawn: 'Withdrawn',
+        cancelled: 'Cancelled',
     },
     sections: {
         pending: 'Waiting for an answer',

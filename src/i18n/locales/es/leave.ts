@@ -10,8 +10,7 @@ export const leave: Translations['leave'] = {
     dayCount_one: '{{count}} día',
     dayCount_other: '{{count}} días',
     requestedAt: 'Pedida el {{time}}',
-    approvedBy: 'Aprobada por {{name}}',
-    declinedBy: 'Denegada por {{name}}',
+    reviewedBy: '{{status}} por {{name}}',
     willBeTold: 'Se avisará a {{name}}.',
     reason: 'Motivo (opcional)',
     types: {
@@ -25,6 +24,7 @@ export const leave: Translations['leave'] = {
         approved: 'Aprobada',
         declined: 'Denegada',
         withdrawn: 'Retirada',
+        cancelled: 'Anulada',
     },
     sections: {
         pending: 'A la espera de respuesta',
