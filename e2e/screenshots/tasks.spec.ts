@@ -88,3 +88,14 @@ test("an admin's own tasks", async ({ openApp }) => {
     await expect(page.getByText('No tasks for you')).toBeVisible()
     await captureScreen(page, 'tasks-empty')
 })
+
+test('task board of an admin who has a task', async ({ company, openApp }) => {
+    await company.admin.api.post('/task-assignments', {
+        title: 'Lock the gates',
+        due_on: company.getDate(),
+        assignee_ids: [company.admin.id],
+    })
+    const page = await openApp(company.admin, '/tasks')
+    await expect(page.getByText('1 task to do')).toBeVisible()
+    await captureScreen(page, 'task-board-own-tasks')
+})
