@@ -8,5 +8,7 @@ module.exports = (api) => {
     return {
         presets: ['babel-preset-expo'],
         plugins: api.env('test') ? [reactCompilerPlugin] : [],
+        // Leaves the Paper components that the app does not import out of the bundle.
+        env: { production: { plugins: ['react-native-paper/babel'] } },
     }
 }

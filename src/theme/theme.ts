@@ -1,4 +1,4 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper'
+import { DefaultTheme as paperTheme, type MD3Theme } from 'react-native-paper'
 import 'styled-components/native'
 
 import { darkColors, lightColors, type ThemeColors } from './colors'
@@ -25,16 +25,17 @@ declare module 'styled-components/native' {
     }
 }
 
+// Paper's Babel plugin cannot map MD3LightTheme or MD3DarkTheme, so importing one bundles all of Paper.
 export const lightTheme: AppTheme = {
-    ...MD3LightTheme,
+    ...paperTheme,
     colors: lightColors,
     spacing,
     radius,
 }
 
 export const darkTheme: AppTheme = {
-    ...MD3DarkTheme,
+    ...lightTheme,
+    dark: true,
+    mode: 'adaptive',
     colors: darkColors,
-    spacing,
-    radius,
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Appbar, Text } from 'react-native-paper'
 import { SafeAreaView } from 'react-native-safe-area-context'
-import Svg, { Ellipse } from 'react-native-svg'
 import { styled } from 'styled-components/native'
 
 import { Column, Fill } from '../../components/layout'
@@ -44,19 +43,9 @@ export function CameraOverlay({
                 <Appbar.Content title={title} color={OVERLAY_COLOR} />
             </Header>
             <Status aria-live="polite">{status}</Status>
-            <Fill aria-hidden>
-                <Svg width="100%" height="100%" viewBox="0 0 390 440">
-                    <Ellipse
-                        cx={195}
-                        cy={220}
-                        rx={130}
-                        ry={175}
-                        fill="none"
-                        stroke={OVERLAY_COLOR}
-                        strokeWidth={3}
-                    />
-                </Svg>
-            </Fill>
+            <FaceGuideArea>
+                <FaceGuide />
+            </FaceGuideArea>
             <Controls $gap="lg">
                 <Instruction variant="bodyLarge">{instruction}</Instruction>
                 {children}
@@ -87,6 +76,19 @@ const Status = styled.View`
 
 const Controls = styled(Column)`
     padding: ${({ theme }) => theme.spacing.xl}px;
+`
+
+const FaceGuideArea = styled(Fill)`
+    align-items: center;
+    justify-content: center;
+`
+
+const FaceGuide = styled.View`
+    height: 80%;
+    max-height: 350px;
+    aspect-ratio: 0.74;
+    border: 3px solid ${OVERLAY_COLOR};
+    border-radius: 50%;
 `
 
 const Instruction = styled(Text)`
