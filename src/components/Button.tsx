@@ -5,6 +5,9 @@ import { styled, useTheme } from 'styled-components/native'
 import { MIN_TOUCH_SIZE } from '../theme/theme'
 import { WrappingRow } from './layout'
 
+// Paper truncates a label to one line, which larger text would make unreadable.
+const MAX_LABEL_SCALE = 1.5
+
 interface AppButtonProps extends ButtonProps {
     readonly isDestructive?: boolean
 }
@@ -26,6 +29,7 @@ export function Button({
 
     return (
         <PaperButton
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
             textColor={isDestructive ? colors.error : undefined}
             // Keeps the icon's glyph out of the accessible name.
             accessibilityLabel={

@@ -35,7 +35,7 @@ interface OptionListProps<Value> {
     readonly onClose: () => void
 }
 
-interface SearchableSheetProps<Value> extends OptionListProps<Value> {
+interface SearchableListProps<Value> extends OptionListProps<Value> {
     readonly renderOption: (option: Option<Value>) => ReactElement
 }
 
@@ -45,19 +45,20 @@ interface OptionSheetProps<Value> extends OptionListProps<Value> {
     readonly onSelect: (value: Value) => void
 }
 
-function SearchableSheet<Value>({
+/** Renders inside the sheet's Portal: text state from above it arrives late and moves the cursor. */
+function SearchableList<Value>({
     title,
     options,
     footer,
     renderOption,
     onClose,
-}: SearchableSheetProps<Value>) {
+}: SearchableListProps<Value>) {
     const { t } = useTranslation()
     const insets = useSafeAreaInsets()
     const [searchText, setSearchText] = useState('')
 
     return (
-        <SheetFrame title={title} height="90%" onClose={onClose}>
+        <>
             <SheetHeader title={title} onClose={onClose} />
             <Toolbar>
                 <SearchBar value={searchText} onChange={setSearchText} />
@@ -76,7 +77,7 @@ function SearchableSheet<Value>({
                 keyboardShouldPersistTaps="handled"
             />
             <Footer style={{ marginBottom: insets.bottom }}>{footer}</Footer>
-        </SheetFrame>
+        </>
     )
 }
 
@@ -114,7 +115,11 @@ export function OptionSheet<Value>({
     }
 
     if (options.length > MAX_OPTIONS_WITHOUT_SEARCH) {
-        return <SearchableSheet renderOption={renderOption} {...listProps} />
+        return (
+            <SheetFrame title={title} height="90%" onClose={onClose}>
+                <SearchableList renderOption={renderOption} {...listProps} />
+            </SheetFrame>
+        )
     }
     return (
         <Sheet title={title} onClose={onClose}>

@@ -4,7 +4,7 @@ import BottomSheet, {
     type BottomSheetBackdropProps,
     type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet'
-import { useEffect, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHandler, Keyboard } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -95,16 +95,19 @@ export function SheetFrame({
 }: SheetFrameProps) {
     const insets = useSafeAreaInsets()
 
+    // The newest listener runs first, so subscribing again would take the button from a dialog above.
+    const handleBackPress = useEffectEvent(() => {
+        onClose()
+        return true
+    })
+
     useEffect(() => {
         const subscription = BackHandler.addEventListener(
             'hardwareBackPress',
-            () => {
-                onClose()
-                return true
-            },
+            () => handleBackPress(),
         )
         return () => subscription.remove()
-    }, [onClose])
+    }, [])
 
     useEffect(() => Keyboard.dismiss(), [])
 

@@ -1,10 +1,13 @@
 import { createContext, useState, type PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native'
 import { Button, Dialog, Text } from 'react-native-paper'
 import { styled, useTheme } from 'styled-components/native'
 
 import { useRequiredContext } from './useRequiredContext'
+
+// With large text the message scrolls, so that the buttons stay on the screen.
+const MAX_TEXT_HEIGHT_RATIO = 0.6
 
 interface ConfirmationOptions {
     readonly title: string
@@ -32,10 +35,14 @@ export function ConfirmationProvider({
 }: Readonly<PropsWithChildren>) {
     const { t } = useTranslation()
     const { colors } = useTheme()
+    const { height } = useWindowDimensions()
     const [request, setRequest] = useState<ConfirmationRequest | null>(null)
 
-    const requestConfirmation: RequestConfirmation = (options) =>
-        new Promise((resolve) => setRequest({ ...options, resolve }))
+    const requestConfirmation: RequestConfirmation = (options) => {
+        // An open keyboard would cover the dialog's buttons.
+        Keyboard.dismiss()
+        return new Promise((resolve) => setRequest({ ...options, resolve }))
+    }
 
     const closeDialog = (isConfirmed: boolean) => {
         request?.resolve(isConfirmed)
@@ -48,10 +55,18 @@ export function ConfirmationProvider({
             {request && (
                 <Dialog visible onDismiss={() => closeDialog(false)}>
                     <View role="alertdialog" aria-label={request.title}>
-                        <Title>{request.title}</Title>
-                        <Dialog.Content>
-                            <Text variant="bodyMedium">{request.message}</Text>
-                        </Dialog.Content>
+                        <ScrollView
+                            style={{
+                                maxHeight: height * MAX_TEXT_HEIGHT_RATIO,
+                            }}
+                        >
+                            <Title>{request.title}</Title>
+                            <Dialog.Content>
+                                <Text variant="bodyMedium">
+                                    {request.message}
+                                </Text>
+                            </Dialog.Content>
+                        </ScrollView>
                         <Actions>
                             <Button onPress={() => closeDialog(false)}>
                                 {request.cancelLabel ?? t('common.cancel')}

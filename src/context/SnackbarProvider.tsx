@@ -1,4 +1,5 @@
 import { createContext, useState, type PropsWithChildren } from 'react'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Snackbar } from 'react-native-paper'
 
 import { useRequiredContext } from './useRequiredContext'
@@ -28,6 +29,10 @@ export function useSnackbar(): ShowSnackbar {
 
 export function SnackbarProvider({ children }: Readonly<PropsWithChildren>) {
     const [content, setContent] = useState<SnackbarContent | null>(null)
+    // An edge-to-edge window does not shrink, so the keyboard would cover the snackbar.
+    const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
+        isVisible ? height : 0,
+    )
 
     const showSnackbar: ShowSnackbar = (message, action) => {
         setContent((previous) => ({
@@ -46,7 +51,7 @@ export function SnackbarProvider({ children }: Readonly<PropsWithChildren>) {
                     visible
                     duration={DURATION_MS}
                     action={content.action}
-                    wrapperStyle={{ bottom: BOTTOM_OFFSET }}
+                    wrapperStyle={{ bottom: keyboardHeight + BOTTOM_OFFSET }}
                     onDismiss={() => setContent(null)}
                 >
                     {content.message}

@@ -55,6 +55,8 @@ function NativeMapView({
                 longitudeDelta: region.lngDelta,
             }}
             userInterfaceStyle={isDark ? 'dark' : 'light'}
+            // A drag that starts on a fixed map must scroll the screen.
+            pointerEvents={isInteractive ? 'auto' : 'none'}
             scrollEnabled={isInteractive}
             zoomEnabled={isInteractive}
             rotateEnabled={false}
