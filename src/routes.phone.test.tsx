@@ -1,18 +1,38 @@
-import { afterEach, expect, it, jest } from '@jest/globals'
-import { act, cleanup, render, screen } from '@testing-library/react-native'
+import {
+    afterEach,
+    beforeEach,
+    describe,
+    expect,
+    it,
+    jest,
+} from '@jest/globals'
+import {
+    act,
+    cleanup,
+    fireEvent,
+    render,
+    screen,
+    userEvent,
+} from '@testing-library/react-native'
+import { CameraView } from 'expo-camera'
 import { ExpoRoot, usePathname } from 'expo-router'
 import { getMockContext } from 'expo-router/testing-library'
 import { Text } from 'react-native'
 import { Provider } from 'react-redux'
 
-import type { Profile } from './api/generated'
+import type { Profile, Site } from './api/generated'
 import RootLayout from './app/_layout'
 import { DeviceProvider } from './context/DeviceProvider'
 import { UiProviders } from './context/UiProviders'
 import { createNativeDevice } from './device/native/createNativeDevice'
 import { buildAdmin, buildCompany, buildUser } from './test/builders/accounts'
+import { buildShift } from './test/builders/shifts'
+import { buildSite } from './test/builders/sites'
+import { buildOpenTimeEntry } from './test/builders/timeEntries'
 import { addCleanup } from './test/cleanup'
 import { createTestStore, waitForQueries } from './test/createTestStore'
+import { buildPage } from './test/fakeApi'
+import { pressControl } from './test/interactions'
 import { createSchemaApi, EXAMPLE_ID } from './test/schemaApi'
 
 /** The root layout without its error boundary, so that a render error fails the test. */
@@ -48,10 +68,12 @@ function getPermittedUsers(routeFile: string): (Profile | null)[] {
         : [null]
 }
 
-async function openRoute(pathname: string, user: Profile | null) {
-    const api = createSchemaApi()
-        .on('GET /me', user ?? {})
-        .on('GET /company', buildCompany())
+async function openRoute(
+    pathname: string,
+    user: Profile | null,
+    api = createSchemaApi(),
+) {
+    api.on('GET /me', user ?? {}).on('GET /company', buildCompany())
     const { store } = createTestStore({ api, user })
     await waitForQueries(store)
     await render(
@@ -68,6 +90,18 @@ async function openRoute(pathname: string, user: Profile | null) {
     await act(() => jest.advanceTimersByTimeAsync(100))
 }
 
+function getConsoleMessages() {
+    return [console.error, console.warn].flatMap(
+        (method) => jest.mocked(method).mock.calls,
+    )
+}
+
+beforeEach(() => {
+    jest.useFakeTimers()
+    jest.spyOn(console, 'error').mockReturnValue()
+    jest.spyOn(console, 'warn').mockReturnValue()
+})
+
 afterEach(() => {
     jest.restoreAllMocks()
 })
@@ -83,10 +117,6 @@ const cases = routeFiles.flatMap((routeFile) =>
 it.each(cases)(
     'renders $pathname for the $role without an error or warning',
     async ({ pathname, user }) => {
-        jest.useFakeTimers()
-        const consoleError = jest.spyOn(console, 'error').mockReturnValue()
-        const consoleWarn = jest.spyOn(console, 'warn').mockReturnValue()
-
         await openRoute(pathname, user)
 
         expect(
@@ -96,8 +126,96 @@ it.each(cases)(
             screen.queryByText('This could not be loaded'),
         ).not.toBeOnTheScreen()
         expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen()
-        expect([...consoleError.mock.calls, ...consoleWarn.mock.calls]).toEqual(
-            [],
-        )
+        expect(getConsoleMessages()).toEqual([])
     },
 )
+
+describe('clocking', () => {
+    function createShiftApi(site: Site) {
+        const shift = buildShift()
+        jest.setSystemTime(Date.parse(shift.start))
+        return createSchemaApi()
+            .on('GET /sites', buildPage([site]))
+            .on('GET /shifts', buildPage([shift]))
+            .on('GET /time-entries', buildPage([]))
+    }
+
+    function reportCameraReady() {
+        const cameras = screen.container.queryAll(
+            ({ props }) => 'onCameraReady' in props,
+        )
+        return Promise.all(
+            cameras.map((camera) => fireEvent(camera, 'cameraReady')),
+        )
+    }
+
+    async function takeClockInPhoto(site: Site) {
+        jest.spyOn(CameraView.prototype, 'takePictureAsync').mockResolvedValue({
+            uri: 'file:///cache/photo.jpg',
+            width: 3000,
+            height: 4000,
+            format: 'jpg',
+        })
+        await openRoute('/', buildUser(), createShiftApi(site))
+        await pressControl('Clock In')
+        await screen.findByText('Take your photo to clock in')
+        await reportCameraReady()
+        await pressControl('Take photo')
+    }
+
+    it('confirms a clock-in on site', async () => {
+        await takeClockInPhoto(buildSite())
+
+        expect(await screen.findByText('You are clocked in')).toBeOnTheScreen()
+        expect(getConsoleMessages()).toEqual([])
+    })
+
+    it('warns in a sheet with a map outside the fence', async () => {
+        await takeClockInPhoto(buildSite({ lat: 60.01 }))
+
+        expect(
+            await screen.findByText('You are outside the site'),
+        ).toBeOnTheScreen()
+        expect(getConsoleMessages()).toEqual([])
+    })
+
+    it('shows the timer on Home while clocked in', async () => {
+        const api = createShiftApi(buildSite()).on(
+            'GET /time-entries',
+            buildPage([buildOpenTimeEntry()]),
+        )
+
+        await openRoute('/', buildUser(), api)
+
+        expect(screen.getByRole('timer')).toBeOnTheScreen()
+        expect(getConsoleMessages()).toEqual([])
+    })
+})
+
+it('searches a long list of options in a sheet', async () => {
+    const sites = Array.from({ length: 12 }, (_, index) =>
+        buildSite({ id: `site-${index}`, name: `Site ${index}` }),
+    )
+    await openRoute(
+        '/incidents/new',
+        buildUser(),
+        createSchemaApi().on('GET /sites', buildPage(sites)),
+    )
+
+    await pressControl('Site')
+    await userEvent.paste(await screen.findByPlaceholderText('Search'), '11')
+
+    expect(screen.getByRole('radio')).toHaveTextContent(/Site 11/)
+    expect(getConsoleMessages()).toEqual([])
+})
+
+it('opens the native date picker', async () => {
+    await openRoute('/timesheet', buildUser({ id: EXAMPLE_ID }))
+
+    await pressControl(/pick a date/)
+
+    expect(
+        screen.container.queryAll(({ type }) => type.includes('ExpoUI')),
+    ).not.toEqual([])
+    expect(getConsoleMessages()).toEqual([])
+})

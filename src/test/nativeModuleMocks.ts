@@ -12,6 +12,16 @@ jest.mock('@react-native-community/netinfo', () =>
     jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 )
 
+jest.unmock('@gorhom/bottom-sheet')
+
+// The bottom sheet needs a shared value from makeMutable, whose mock returns its argument.
+jest.mock('react-native-reanimated/mock', () => {
+    const reanimated = jest.requireActual<{ useSharedValue: unknown }>(
+        'react-native-reanimated/mock',
+    )
+    return { ...reanimated, makeMutable: reanimated.useSharedValue }
+})
+
 // A build embeds these values in the native project.
 jest.mock('../device/native/buildSettings', () => ({
     getBuildSettings: () => ({
@@ -43,6 +53,10 @@ Object.assign(globalThis.expo.modules, {
     NotificationsServerRegistrationModule: {
         getRegistrationInfoAsync: () => Promise.resolve(null),
     },
+    ExpoUI: {
+        ...globalThis.expo.modules.ExpoUI,
+        getMaterialColors: () => ({}),
+    } as object,
     ExpoCamera: { getCameraPermissionsAsync: mockGetPermission },
 })
 
@@ -52,4 +66,14 @@ jest.mock('expo-location', () => ({
     hasServicesEnabledAsync: () => Promise.resolve(true),
     getForegroundPermissionsAsync: mockGetPermission,
     getBackgroundPermissionsAsync: mockGetPermission,
+    watchPositionAsync: (
+        _options: object,
+        onLocation: (location: object) => void,
+    ) => {
+        onLocation({
+            coords: { latitude: 60, longitude: 10, accuracy: 10 },
+            timestamp: Date.now(),
+        })
+        return Promise.resolve({ remove: () => undefined })
+    },
 }))
