@@ -1,6 +1,7 @@
 import { subMinutes } from 'date-fns'
 
 import { clockInThroughApi } from './support/clockEvents'
+import { pressButton } from './support/clockFlow'
 import { expect, test } from './support/fixtures'
 import {
     emitBackgroundReading,
@@ -29,6 +30,7 @@ test('an employee with no signal is told that they have left the site', async ({
 }) => {
     const { employee } = await createWorkingEmployee(company)
     const page = await openApp(employee)
+    await pressButton(page, 'Use this one')
     await waitForOutput(page, ({ isTracking }) => isTracking)
     await updatePhone(page, { position: 'away' })
     await emitBackgroundReading(page, subMinutes(Date.now(), 5))
@@ -48,6 +50,7 @@ test('a break pauses sampling, and its end sends a sample at once', async ({
 }) => {
     const { employee, entryPath } = await createWorkingEmployee(company)
     const page = await openApp(employee)
+    await pressButton(page, 'Use this one')
 
     await page.getByRole('button', { name: 'Start break' }).click()
     await expect

@@ -49,7 +49,13 @@ test('location disclosure and tracking problem', async ({
     const job = await company.createJob(await company.createSite())
     await clockInThroughApi(employee, { job_id: job.id })
     const page = await openApp(employee)
+    const useThisPhoneButton = page.getByRole('button', {
+        name: 'Use this one',
+    })
+    await expect(useThisPhoneButton).toBeVisible()
+    await captureScreen(page, 'home-second-phone')
 
+    await useThisPhoneButton.click()
     await updatePhone(page, { locationAccess: 'undetermined' })
     await expect(page.getByRole('button', { name: 'Allow' })).toBeVisible()
     await captureScreen(page, 'home-tracking-problem')

@@ -16,6 +16,7 @@ import { buildPage, FakeApi } from '../test/fakeApi'
 import { createFakeDevice, type FakeDevice } from '../test/fakeDevice'
 import { buildReading, getSampleTimes, toTimestamp } from '../test/workingDay'
 import { registerBackgroundTasks } from './backgroundTasks'
+import { trackOpenEntry } from './tracking/locationTracking'
 
 let device: FakeDevice
 let api: FakeApi
@@ -39,7 +40,9 @@ beforeEach(async () => {
         { user: buildUser(), company: buildCompany() },
         TEST_TOKEN,
     )
-    await waitForQueries(createTestStore({ device, api }).store)
+    const { store } = createTestStore({ device, api })
+    await waitForQueries(store)
+    store.dispatch(trackOpenEntry())
     device.location.isTracking = true
     device.lifecycle.setForeground(false)
 })

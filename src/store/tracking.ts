@@ -8,11 +8,20 @@ export type TrackingProblem = Exclude<LocationAccess, 'granted'> | 'startFailed'
 /** Persisted, because the system can restart the process between two samples. */
 interface TrackingState {
     problem: TrackingProblem | null
+    /** Separate from the permission, which the system settings can grant without the disclosure. */
+    hasAcceptedDisclosure: boolean
+    /** The `in_event_id` of the entry that this phone samples for each user. */
+    trackedEntriesByUserId: Record<string, string>
     /** The entry that the fields below describe. */
     in_event_id: string | null
     lastSampleTimestamp: number
     presence: SitePresence | null
     consecutiveOutsideCount: number
+}
+
+interface TrackedEntry {
+    readonly userId: string
+    readonly in_event_id: string
 }
 
 interface TakenSample {
@@ -23,6 +32,8 @@ interface TakenSample {
 
 const initialState: TrackingState = {
     problem: null,
+    hasAcceptedDisclosure: false,
+    trackedEntriesByUserId: {},
     in_event_id: null,
     lastSampleTimestamp: 0,
     presence: null,
@@ -38,6 +49,12 @@ export const trackingSlice = createSlice({
             { payload }: PayloadAction<TrackingProblem | null>,
         ) => {
             state.problem = payload
+        },
+        disclosureAccepted: (state) => {
+            state.hasAcceptedDisclosure = true
+        },
+        entryTracked: (state, { payload }: PayloadAction<TrackedEntry>) => {
+            state.trackedEntriesByUserId[payload.userId] = payload.in_event_id
         },
         sampleTaken: (
             state,
@@ -63,6 +80,11 @@ export const trackingSlice = createSlice({
     },
 })
 
-export const { trackingProblemChanged, sampleTaken } = trackingSlice.actions
+export const {
+    trackingProblemChanged,
+    disclosureAccepted,
+    entryTracked,
+    sampleTaken,
+} = trackingSlice.actions
 
 export const { selectTracking } = trackingSlice.selectors

@@ -8,6 +8,7 @@ import { waitForState } from '../store/listeners'
 import { signedOut } from '../store/session'
 import { saveSession } from '../store/sessionStorage'
 import { createStore, type AppStore } from '../store/store'
+import { disclosureAccepted } from '../store/tracking'
 import { buildCompany, buildUser } from './builders/accounts'
 import { addCleanup } from './cleanup'
 import { FakeApi } from './fakeApi'
@@ -22,6 +23,7 @@ export interface TestStoreOptions {
     /** Null leaves the store signed out. */
     readonly user?: Profile | null
     readonly company?: Company
+    readonly hasAcceptedDisclosure?: boolean
 }
 
 /** Returns the real store, signed in, on a fake device and API. No session service runs. */
@@ -30,9 +32,13 @@ export function createTestStore({
     device = createFakeDevice(),
     user = buildUser(),
     company = buildCompany(),
+    hasAcceptedDisclosure = user !== null,
 }: TestStoreOptions = {}) {
     device.network.httpAdapter = api.adapter
     const store = createStore(device)
+    if (hasAcceptedDisclosure) {
+        store.dispatch(disclosureAccepted())
+    }
     if (user) {
         const session = { account: { user, company }, token: TEST_TOKEN }
         void saveSession(device, session.account, TEST_TOKEN)

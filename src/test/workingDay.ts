@@ -2,6 +2,7 @@ import { jest } from '@jest/globals'
 
 import type { LocationReading } from '../device/location'
 import { enqueueItem } from '../services/syncQueue/enqueueItem'
+import { trackOpenEntry } from '../services/tracking/locationTracking'
 import type { AppStore } from '../store/store'
 import { selectQueuedItems } from '../store/syncQueue/selectors'
 import { buildClockInItem } from './builders/queueItems'
@@ -42,6 +43,7 @@ export async function createClockedInStore() {
     await waitForQueries(context.store)
     context.api.isOffline = true
     await context.store.dispatch(enqueueItem(buildClockInItem()))
+    context.store.dispatch(trackOpenEntry())
     return context
 }
 

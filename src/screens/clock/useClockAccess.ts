@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react'
 
 import { useDevice } from '../../context/DeviceProvider'
 import type { Device } from '../../device/device'
+import { useAppSelector } from '../../store/hooks'
+import { selectTracking } from '../../store/tracking'
 
 export type BlockedReason =
     'cameraDenied' | 'locationDenied' | 'approximate' | 'servicesOff'
@@ -34,7 +36,12 @@ async function checkAccess(
 /** Checks location and camera access on mount, and again when the user returns from the settings. */
 export function useClockAccess() {
     const device = useDevice()
-    const [access, setAccess] = useState<ClockAccess>('checking')
+    const hasAcceptedDisclosure = useAppSelector(
+        (state) => selectTracking(state).hasAcceptedDisclosure,
+    )
+    const [access, setAccess] = useState<ClockAccess>(
+        hasAcceptedDisclosure ? 'checking' : 'needsDisclosure',
+    )
 
     // On Android, closing a system prompt is itself a return to the foreground.
     const isPrompting = access === 'checking' || access === 'needsDisclosure'

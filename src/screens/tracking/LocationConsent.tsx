@@ -7,6 +7,8 @@ import { ListRow } from '../../components/ListRow'
 import { Sheet } from '../../components/Sheet'
 import { useDevice } from '../../context/DeviceProvider'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
+import { useAppDispatch } from '../../store/hooks'
+import { disclosureAccepted } from '../../store/tracking'
 
 const FACTS = [
     { key: 'what', icon: 'crosshairs-gps' },
@@ -29,11 +31,13 @@ export function LocationConsent({
 }: LocationConsentProps) {
     const { t } = useTranslation()
     const { location } = useDevice()
+    const dispatch = useAppDispatch()
     const request = useAsyncAction(async () => {
         const access = await location.requestAccess()
         if (includesBackground && access === 'granted') {
             await location.requestBackgroundPermission()
         }
+        dispatch(disclosureAccepted())
         onAccept()
     })
 

@@ -3,19 +3,27 @@ import { act, screen, userEvent } from '@testing-library/react-native'
 
 import type { LocationAccess } from '../../device/location'
 import { enqueueItem } from '../../services/syncQueue/enqueueItem'
-import { reconcileTracking } from '../../services/tracking/locationTracking'
+import {
+    reconcileTracking,
+    trackOpenEntry,
+} from '../../services/tracking/locationTracking'
 import { buildActivityItem } from '../../test/builders/queueItems'
 import { buildOpenTimeEntry } from '../../test/builders/timeEntries'
 import { buildPage, FakeApi } from '../../test/fakeApi'
 import { renderScreen } from '../../test/renderScreen'
 import TrackingNotice from './TrackingNotice'
 
-async function renderNotice(access: LocationAccess) {
+function renderOnSecondPhone() {
     const api = new FakeApi().on(
         'GET /time-entries',
         buildPage([buildOpenTimeEntry()]),
     )
-    const { store, device } = await renderScreen(<TrackingNotice />, { api })
+    return renderScreen(<TrackingNotice />, { api })
+}
+
+async function renderNotice(access: LocationAccess) {
+    const { store, device } = await renderOnSecondPhone()
+    await act(() => store.dispatch(trackOpenEntry()))
     device.location.access = access
     await act(() => store.dispatch(reconcileTracking()))
     return { store, device }
@@ -67,4 +75,14 @@ it('shows no system prompt when the user declines the disclosure', async () => {
     await userEvent.press(screen.getByRole('button', { name: 'Not now' }))
 
     expect(device.location.access).toBe('undetermined')
+})
+
+it('lets a replacement phone share the location', async () => {
+    await renderOnSecondPhone()
+
+    await userEvent.press(screen.getByRole('button', { name: 'Use this one' }))
+
+    expect(
+        screen.getByText('Your location is shared until you clock out.'),
+    ).toBeOnTheScreen()
 })

@@ -5,7 +5,11 @@ import { Notice } from '../../components/Notice'
 import { SecondaryText } from '../../components/typography'
 import { useDevice } from '../../context/DeviceProvider'
 import { useDisclosure } from '../../hooks/useDisclosure'
-import { reconcileTracking } from '../../services/tracking/locationTracking'
+import {
+    reconcileTracking,
+    trackOpenEntry,
+} from '../../services/tracking/locationTracking'
+import { selectIsOpenEntryTracked } from '../../services/tracking/recordReadings'
 import { selectClockState } from '../../store/clockState'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { selectTracking, type TrackingProblem } from '../../store/tracking'
@@ -56,21 +60,40 @@ function ProblemNotice({ problem }: Readonly<{ problem: TrackingProblem }>) {
     )
 }
 
+function OtherPhoneNotice() {
+    const { t } = useTranslation()
+    const dispatch = useAppDispatch()
+
+    return (
+        <Notice
+            tone="secondary"
+            icon="cellphone-marker"
+            message={t('tracking.otherPhone')}
+            action={{
+                label: t('tracking.remedies.useThisPhone'),
+                onPress: () => dispatch(trackOpenEntry()),
+            }}
+        />
+    )
+}
+
 /** Tells a clocked-in user whether their location is being sampled, or how to make it so. */
 export default function TrackingNotice() {
     const { t } = useTranslation()
     const isOnBreak = useAppSelector(
         (state) => selectClockState(state)?.isOnBreak,
     )
-    const problem = useAppSelector((state) => selectTracking(state).problem)
+    const isTracked = useAppSelector(selectIsOpenEntryTracked)
+    const { hasAcceptedDisclosure, problem } = useAppSelector(selectTracking)
 
-    if (problem && !isOnBreak) return <ProblemNotice problem={problem} />
+    if (isOnBreak) {
+        return <Caption variant="bodySmall">{t('tracking.paused')}</Caption>
+    }
+    if (!isTracked) return <OtherPhoneNotice />
+    if (!hasAcceptedDisclosure) return <ProblemNotice problem="undetermined" />
+    if (problem) return <ProblemNotice problem={problem} />
 
-    return (
-        <Caption variant="bodySmall">
-            {t(isOnBreak ? 'tracking.paused' : 'tracking.active')}
-        </Caption>
-    )
+    return <Caption variant="bodySmall">{t('tracking.active')}</Caption>
 }
 
 const Caption = styled(SecondaryText)`

@@ -1,8 +1,13 @@
+import type { UnknownAction } from '@reduxjs/toolkit'
+
 import type { LocationAdapter } from '../../device/location'
 import { i18n } from '../../i18n/i18n'
 import { selectClockState } from '../../store/clockState'
 import { addStoreListener } from '../../store/listeners'
+import { selectCurrentUser } from '../../store/session'
+import { itemAdded } from '../../store/syncQueue/slice'
 import {
+    entryTracked,
     trackingProblemChanged,
     type TrackingProblem,
 } from '../../store/tracking'
@@ -21,6 +26,12 @@ const trackingMutex = createMutex()
 
 function selectIsWorking(state: RootState): boolean {
     return selectWorkingState(state) !== null
+}
+
+function isClockInAction(action: UnknownAction): boolean {
+    if (!itemAdded.match(action)) return false
+    const item = action.payload
+    return item.kind === 'clockEvent' && item.payload.type === 'in'
 }
 
 async function startTracking(
@@ -60,6 +71,15 @@ export function reconcileTracking(): AppThunk {
         })
 }
 
+/** Makes this phone the one that samples the open entry. */
+export function trackOpenEntry(): AppThunk<void> {
+    return (dispatch, getState) => {
+        const in_event_id = selectClockState(getState())?.in_event_id
+        const userId = selectCurrentUser(getState()).id
+        if (in_event_id) dispatch(entryTracked({ userId, in_event_id }))
+    }
+}
+
 function takeImmediateSample(): AppThunk {
     return async (dispatch, _getState, { device }) => {
         const fix = await acquireLocationFix(device.location)
@@ -84,6 +104,11 @@ export const startLocationTracking: SessionService = ({ store, device }) => {
 
     const unsubscribeFunctions = [
         device.lifecycle.addForegroundListener(updateTracking),
+        store.dispatch(
+            addStoreListener(isClockInAction, () =>
+                store.dispatch(trackOpenEntry()),
+            ),
+        ),
         store.dispatch(
             addStoreListener(
                 (_action, state, previousState) =>

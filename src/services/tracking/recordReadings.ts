@@ -4,7 +4,7 @@ import type { LocationReading } from '../../device/location'
 import type { NotificationsAdapter } from '../../device/notifications'
 import { i18n } from '../../i18n/i18n'
 import { selectClockState, type ClockState } from '../../store/clockState'
-import { selectIsSignedIn } from '../../store/session'
+import { selectCurrentUser, selectIsSignedIn } from '../../store/session'
 import { sampleTaken, selectTracking } from '../../store/tracking'
 import type { AppThunk, RootState } from '../../store/types'
 import { classifyPresence } from '../../utils/geofence'
@@ -16,9 +16,23 @@ export const SAMPLE_INTERVAL_MS = 5 * 60_000
 const JITTER_TOLERANCE_MS = 30_000
 const LEFT_SITE_SAMPLE_COUNT = 2
 
-/** The clock state while samples may be taken: signed in, clocked in and not on a break. */
-export function selectWorkingState(state: RootState): ClockState | null {
+/** False on a second phone of the user, which may be far from the site. */
+export function selectIsOpenEntryTracked(state: RootState): boolean {
     const clockState = selectIsSignedIn(state) ? selectClockState(state) : null
+    if (!clockState) return false
+    const { trackedEntriesByUserId } = selectTracking(state)
+    return (
+        trackedEntriesByUserId[selectCurrentUser(state).id] ===
+        clockState.in_event_id
+    )
+}
+
+/** The clock state while this phone may take samples, and otherwise null. */
+export function selectWorkingState(state: RootState): ClockState | null {
+    const isSamplingEnabled =
+        selectTracking(state).hasAcceptedDisclosure &&
+        selectIsOpenEntryTracked(state)
+    const clockState = isSamplingEnabled ? selectClockState(state) : null
     return clockState?.isOnBreak ? null : clockState
 }
 

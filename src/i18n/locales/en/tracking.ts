@@ -1,6 +1,7 @@
 export const tracking = {
     active: 'Your location is shared until you clock out.',
     paused: 'Your location is not shared during your break.',
+    otherPhone: 'Only the phone you clocked in on shares your location.',
     serviceTitle: 'You are clocked in',
     problems: {
         undetermined: 'Allow location to show that you are on site.',
@@ -15,6 +16,7 @@ export const tracking = {
         openSettings: 'Settings',
         turnOn: 'Turn on',
         retry: 'Retry',
+        useThisPhone: 'Use this one',
     },
     leftSite: {
         title: 'You have left {{site}}',

@@ -3,6 +3,7 @@ import type { Translations } from '../en'
 export const tracking: Translations['tracking'] = {
     active: 'Tu ubicación se comparte hasta que fiches la salida.',
     paused: 'Tu ubicación no se comparte durante el descanso.',
+    otherPhone: 'Solo el teléfono con el que fichaste comparte tu ubicación.',
     serviceTitle: 'Entrada fichada',
     problems: {
         undetermined:
@@ -20,6 +21,7 @@ export const tracking: Translations['tracking'] = {
         openSettings: 'Ajustes',
         turnOn: 'Activar',
         retry: 'Reintentar',
+        useThisPhone: 'Usar este',
     },
     leftSite: {
         title: 'Has salido de {{site}}',
