@@ -4,7 +4,9 @@ import { Provider } from 'react-redux'
 
 import { AppRoot } from '../src/AppRoot'
 import { registerBackgroundTasks } from '../src/services/backgroundTasks'
+import { hydrateStore } from '../src/services/session/hydrateStore'
 import { createStore } from '../src/store/store'
+import { disclosureAccepted } from '../src/store/tracking'
 import type { Coordinates } from '../src/utils/geofence'
 import { createPreviewDevice } from './device/createPreviewDevice'
 import './device/standIns.css'
@@ -12,6 +14,7 @@ import { loadRoboto } from './fonts'
 import { createPanelContainer, mountFrame, needsFrame } from './frame'
 import { Panel } from './panel/Panel'
 import './panel/panel.css'
+import { ShareDialog } from './panel/ShareDialog'
 import { selectReferenceSite } from './referenceSite'
 
 async function startPreview() {
@@ -22,6 +25,9 @@ async function startPreview() {
     ])
     const store = createStore(device)
     registerBackgroundTasks({ store, device })
+    // The simulated phone starts with its permissions granted. Setting Location to Ask shows the disclosure.
+    await store.dispatch(hydrateStore())
+    store.dispatch(disclosureAccepted())
     window.preview = controls
 
     registerRootComponent(function PreviewApp() {
@@ -32,6 +38,7 @@ async function startPreview() {
         createRoot(createPanelContainer()).render(
             <Provider store={store}>
                 <Panel />
+                <ShareDialog />
             </Provider>,
         )
     }

@@ -3,6 +3,7 @@ import type {
     PreviewOutput,
     PreviewSettings,
     ScheduledNotification,
+    SharedFile,
 } from './controls'
 
 function createState<State extends object>(initialState: State) {
@@ -57,6 +58,10 @@ export const output = createState<PreviewOutput>({
     shownNotifications: [],
     quickActions: [],
     isTracking: false,
+})
+
+export const shareDialog = createState<{ file: SharedFile | null }>({
+    file: null,
 })
 
 type OutputList = Exclude<keyof PreviewOutput, 'isTracking'>

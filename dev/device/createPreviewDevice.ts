@@ -3,7 +3,7 @@ import { createEmitter } from '../../src/utils/emitter'
 import type { Coordinates } from '../../src/utils/geofence'
 import { getFilename } from '../../src/utils/paths'
 import type { PreviewControls, PreviewSettings } from '../controls'
-import { alarms, appendOutput, output, settings } from '../state'
+import { alarms, appendOutput, output, settings, shareDialog } from '../state'
 import { fakeCamera } from './camera'
 import { fakeDocuments } from './documents'
 import FakeDateTimePicker from './FakeDateTimePicker'
@@ -71,11 +71,13 @@ export async function createPreviewDevice(getSite: () => Coordinates) {
         secureStorage: createFakeStorage('secureStorage.'),
         sharing: {
             shareFile: ({ path, mimeType }) => {
-                appendOutput('sharedFiles', {
+                const file = {
                     name: getFilename(path),
                     mimeType,
                     url: files.getUri(path),
-                })
+                }
+                appendOutput('sharedFiles', file)
+                shareDialog.update({ file })
                 return Promise.resolve()
             },
             shareText: (text) => {

@@ -1,32 +1,15 @@
-import { useEffect, useState } from 'react'
-
 import { useDevice } from '../../src/context/DeviceProvider'
 import type {
     DocumentsAdapter,
     DocumentViewProps,
 } from '../../src/device/documents'
-import { chooseFiles, fetchBlob } from './blobs'
-import { createViewableUrl } from './printing'
+import { chooseFiles } from './blobs'
+import { FileFrame } from './FileFrame'
 
 function FakeDocumentView({ file, title }: DocumentViewProps) {
-    const uri = useDevice().files.getUri(file.path)
-    const [viewableUrl, setViewableUrl] = useState<string>()
+    const url = useDevice().files.getUri(file.path)
 
-    useEffect(() => {
-        void fetchBlob(uri)
-            .then((blob) => createViewableUrl(blob, file.mimeType))
-            .then(setViewableUrl)
-    }, [uri, file.mimeType])
-
-    return (
-        viewableUrl && (
-            <iframe
-                className="document-view"
-                title={title}
-                src={`${viewableUrl}#toolbar=0&view=FitH`}
-            />
-        )
-    )
+    return <FileFrame title={title} url={url} mimeType={file.mimeType} />
 }
 
 export const fakeDocuments: DocumentsAdapter = {

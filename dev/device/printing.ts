@@ -3,6 +3,8 @@ import { appendOutput } from '../state'
 import { decodeBase64, encodeBase64 } from './blobs'
 
 const SOURCE_COMMENT_PREFIX = '%SourceHtml '
+// A screen ignores the document's @page margin.
+const SCREEN_STYLE = '<style>@media screen { body { margin: 5% } }</style>'
 const PAGE_TEXT =
     'A browser cannot print to a file. On a phone, this PDF holds the document.'
 
@@ -36,13 +38,19 @@ export async function createViewableUrl(
     mimeType: string,
 ): Promise<string> {
     const [, secondLine] = (await blob.text()).split('\n', 2)
-    const viewableBlob = secondLine?.startsWith(SOURCE_COMMENT_PREFIX)
-        ? decodeBase64(
-              secondLine.slice(SOURCE_COMMENT_PREFIX.length),
-              'text/html;charset=utf-8',
-          )
-        : new Blob([blob], { type: mimeType })
-    return URL.createObjectURL(viewableBlob)
+    if (secondLine?.startsWith(SOURCE_COMMENT_PREFIX)) {
+        const html = decodeBase64(
+            secondLine.slice(SOURCE_COMMENT_PREFIX.length),
+        )
+        return URL.createObjectURL(
+            new Blob([html, SCREEN_STYLE], { type: 'text/html' }),
+        )
+    }
+    // A browser downloads text/csv instead of showing it.
+    const type = mimeType.startsWith('text/')
+        ? 'text/plain;charset=utf-8'
+        : mimeType
+    return URL.createObjectURL(new Blob([blob], { type }))
 }
 
 export const fakePrinting: PrintingAdapter = {

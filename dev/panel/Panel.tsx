@@ -28,8 +28,9 @@ export function Panel() {
                 <div>
                     <h1>Shiftpin preview</h1>
                     <small>
-                        The camera, location, map and notifications are
-                        stand-ins. This panel is not part of the app.
+                        Choose a person to start. The camera, location, map and
+                        notifications are stand-ins. This panel is not part of
+                        the app.
                     </small>
                 </div>
                 {!isInsideFrame && (

@@ -1,15 +1,7 @@
-import type { SharedFile } from '../controls'
-import { fetchBlob } from '../device/blobs'
-import { createViewableUrl } from '../device/printing'
-import { alarms, output } from '../state'
+import { alarms, output, shareDialog } from '../state'
 import { usePreviewState } from './usePreviewState'
 
 const MAX_LISTED_ALARMS = 3
-
-async function openSharedFile({ url, mimeType }: SharedFile) {
-    const viewableType = mimeType.startsWith('text/') ? 'text/plain' : mimeType
-    window.open(await createViewableUrl(await fetchBlob(url), viewableType))
-}
 
 export function PhoneNotifications() {
     const { shownNotifications } = usePreviewState(output)
@@ -53,7 +45,7 @@ export function SharedItems() {
                 <button
                     key={index}
                     className="item"
-                    onClick={() => void openSharedFile(file)}
+                    onClick={() => shareDialog.update({ file })}
                 >
                     {file.name}
                 </button>

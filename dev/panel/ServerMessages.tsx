@@ -43,11 +43,12 @@ export function ServerMessages() {
             {messages?.map(({ channel, recipient, title, body, sent_at }) => (
                 <p key={`${sent_at} ${channel} ${recipient}`} className="item">
                     <small>
-                        {CHANNEL_LABELS[channel]} to {recipient} at{' '}
+                        {CHANNEL_LABELS[channel]}
+                        {channel !== 'push' && ` to ${recipient}`} at{' '}
                         {new Date(sent_at).toLocaleTimeString()}
                     </small>
                     <strong>{title}</strong>
-                    {body}
+                    {body.replace(`${title}\n`, '')}
                 </p>
             ))}
             {messages?.length === 0 && <small>Nothing yet.</small>}

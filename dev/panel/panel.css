@@ -51,6 +51,22 @@ body.framed-page {
     overflow-y: auto;
     background: #d8dde6;
 }
+.panel.share-dialog {
+    display: flex;
+    flex-direction: column;
+    box-sizing: border-box;
+    width: 830px;
+    height: 100%;
+    padding: 16px;
+    border: 0;
+    border-radius: 16px;
+    background: #ebeef9;
+}
+
+.share-dialog::backdrop {
+    background: #12131780;
+}
+
 .panel header {
     display: flex;
     grid-column: 1 / -1;
@@ -95,7 +111,7 @@ body.framed-page {
     flex-wrap: wrap;
     gap: 4px;
 }
-.panel button {
+.panel :is(button, a) {
     flex: none;
     padding: 5px 10px;
     border: 1px solid #c3c6d1;
@@ -104,6 +120,7 @@ body.framed-page {
     color: inherit;
     font: inherit;
     font-size: 13px;
+    text-decoration: none;
     cursor: pointer;
 }
 .panel button:disabled {
