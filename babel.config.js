@@ -2,7 +2,10 @@ module.exports = (api) => {
     // Metro enables React Compiler from app.config.ts; Jest needs the plugin listed here.
     const reactCompilerPlugin = [
         'babel-plugin-react-compiler',
-        { sources: (filename) => !/node_modules|\.test\.tsx?$/.test(filename) },
+        {
+            sources: (filename) =>
+                !/node_modules|(\.test\.tsx?$)/.test(filename),
+        },
     ]
 
     return {
