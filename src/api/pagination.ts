@@ -52,8 +52,9 @@ export async function fetchRemainingPages(
     const results = [...firstPage.results]
     let nextUrl = firstPage.next
     while (nextUrl !== null) {
+        const { params } = buildNextPageRequest(path, nextUrl)
         const { data, error } = await sendRequest(
-            buildNextPageRequest(path, nextUrl),
+            { url: path, params: { ...params, page_size: MAX_PAGE_SIZE } },
             context,
         )
         if (!isPage(data)) {

@@ -16,6 +16,10 @@ from shiftpin.core.transactions import write_transaction
 ModelT = TypeVar("ModelT", bound=models.Model)
 
 
+def build_id_conflict_error() -> ConflictError:
+    return ConflictError(_("Someone else has already saved this item."), code="id_conflict")
+
+
 def find_replayed_record(
     model: type[ModelT], *, request: Request, creator_field: str
 ) -> ModelT | None:
@@ -26,7 +30,7 @@ def find_replayed_record(
         return None
     record = model._default_manager.filter(pk=record_id).first()
     if record is not None and getattr(record, f"{creator_field}_id") != request.user.pk:
-        raise ConflictError(_("Someone else has already saved this item."), code="id_conflict")
+        raise build_id_conflict_error()
     return record
 
 

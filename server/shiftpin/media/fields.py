@@ -6,6 +6,7 @@ from django.utils.translation import gettext_lazy as _
 from shiftpin.companies.fields import CompanyRelatedField
 from shiftpin.companies.users import get_request_user
 from shiftpin.media.models import MediaFile
+from shiftpin.media.ownership import get_own_images
 
 PHOTO_ERROR_MESSAGES = {"does_not_exist": _("This photo can't be found. Add it again.")}
 
@@ -22,5 +23,5 @@ class OwnMediaField(CompanyRelatedField[MediaFile]):
         self.images_only = images_only
 
     def get_queryset(self) -> QuerySet[MediaFile]:
-        uploads = MediaFile.objects.filter(uploader=get_request_user(self.context["request"]))
-        return uploads.filter(content_type__startswith="image/") if self.images_only else uploads
+        user = get_request_user(self.context["request"])
+        return get_own_images(user) if self.images_only else MediaFile.objects.filter(uploader=user)

@@ -8,7 +8,8 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from shiftpin.companies.models import User
-from shiftpin.media.models import MediaFile
+from shiftpin.media.fields import PHOTO_ERROR_MESSAGES
+from shiftpin.media.ownership import get_own_images
 from shiftpin.sites.models import FormField, FormFieldType, FormVersion
 
 MAX_TEXT_ANSWER_LENGTH = 2000
@@ -68,10 +69,9 @@ def parse_choice(value: object, *, choices: list[str]) -> str:
 
 def parse_photo_id(value: object, *, user: User) -> str:
     media_id = serializers.UUIDField().run_validation(value)
-    own_images = MediaFile.objects.filter(uploader=user, content_type__startswith="image/")
-    if not own_images.filter(id=media_id).exists():
+    if not get_own_images(user).filter(id=media_id).exists():
         raise serializers.ValidationError(
-            _("This photo can't be found. Add it again."), code="does_not_exist"
+            PHOTO_ERROR_MESSAGES["does_not_exist"], code="does_not_exist"
         )
     return str(media_id)
 

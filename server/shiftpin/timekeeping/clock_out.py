@@ -11,6 +11,7 @@ from shiftpin.timekeeping.flags import (
     detect_missing_clock_out,
     detect_tracking_gap,
 )
+from shiftpin.timekeeping.left_site import update_left_site_minutes
 from shiftpin.timekeeping.models import ClockEvent, RevisionAction, TimeEntry, TimeEntryStatus
 from shiftpin.timekeeping.overlap import find_overlapping_entry
 from shiftpin.timekeeping.revisions import build_revision, snapshot_entry
@@ -36,6 +37,7 @@ def close_entry(entry: TimeEntry, *, out_event: ClockEvent) -> None:
         | detect_long_break(timeline)
         | detect_tracking_gap(timeline=timeline, sample_times=sample_times)
     )
+    update_left_site_minutes(entry)
     if out_event.reported_end:
         entry.mark_edited(editor=out_event.user, edit_reason=out_event.edit_reason)
     if has_conflict:

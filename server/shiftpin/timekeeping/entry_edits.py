@@ -24,6 +24,7 @@ from shiftpin.timekeeping.entry_validation import (
     validate_not_in_future,
 )
 from shiftpin.timekeeping.flags import detect_long_break, detect_missing_clock_out
+from shiftpin.timekeeping.left_site import update_left_site_minutes
 from shiftpin.timekeeping.live_updates import publish_entry_changes, publish_refusal_change
 from shiftpin.timekeeping.models import ClockEvent, RevisionAction, TimeEntry, TimeEntryStatus
 from shiftpin.timekeeping.revisions import EntryValues, build_revision, snapshot_entry
@@ -43,6 +44,7 @@ def save_edit(
     entry.status = TimeEntryStatus.SUBMITTED if entry.end else TimeEntryStatus.OPEN
     entry.review_comment = ""
     entry.mark_edited(editor=editor, edit_reason=edit_reason)
+    update_left_site_minutes(entry)
     save_entry_with_minutes(entry)
     build_revision(
         entry, action=action, author=editor, reason=edit_reason, old_values=old_values

@@ -4,11 +4,9 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from django.utils.translation import gettext as _
-
 from shiftpin.companies.models import User
 from shiftpin.companies.users import lock_user
-from shiftpin.core.errors import ConflictError
+from shiftpin.core.idempotency import build_id_conflict_error
 from shiftpin.core.transactions import write_transaction
 from shiftpin.timekeeping.clock_in_lookup import get_accepted_entry, get_clock_in
 from shiftpin.timekeeping.entry_minutes import load_timeline
@@ -82,7 +80,7 @@ def record_location_samples(*, user: User, readings: Sequence[SubmittedReading])
         LocationSample.objects.filter(id__in=readings_by_id).values_list("id", "time_entry__user")
     )
     if any(owner_id != user.id for owner_id in owner_ids_by_stored_id.values()):
-        raise ConflictError(_("Someone else has already saved this item."), code="id_conflict")
+        raise build_id_conflict_error()
 
     new_readings_by_in_event_id = defaultdict(list)
     for reading in readings_by_id.values():

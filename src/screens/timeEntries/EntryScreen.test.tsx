@@ -39,6 +39,7 @@ describe('evidence', () => {
     it.each<[FlagDetail, string]>([
         [{ flag: 'clock_skew', value: -9 }, 'Phone clock was 9 min behind'],
         [{ flag: 'clock_skew', value: 65 }, 'Phone clock was 1 h 5 min ahead'],
+        [{ flag: 'left_site', value: 0 }, 'Left the site'],
         [{ flag: 'late_sync', value: 180 }, 'Sent 3 h late'],
         [{ flag: 'outside_fence', value: 500 }, 'Clocked 500 m from the site'],
     ])('shows %j as a sentence', async (detail, expectedSentence) => {

@@ -22,6 +22,13 @@ interface FlagChipsProps {
     readonly flag_details: readonly FlagDetail[]
 }
 
+function getSentenceKey(flag: FlagDetail['flag'], amount: number) {
+    if (flag === 'clock_skew' && amount < 0) {
+        return 'clock_skew_behind'
+    }
+    return flag === 'left_site' && amount === 0 ? 'left_site_no_duration' : flag
+}
+
 /** One chip for each flag, as a sentence with the flag's value. */
 export function FlagChips({ flag_details }: FlagChipsProps) {
     const { t } = useTranslation()
@@ -29,9 +36,7 @@ export function FlagChips({ flag_details }: FlagChipsProps) {
 
     return flag_details.map(({ flag, value }) => {
         const amount = value ?? 0
-        const sentence =
-            flag === 'clock_skew' && amount < 0 ? 'clock_skew_behind' : flag
-        const label = t(`timeEntries.flags.${sentence}`, {
+        const label = t(`timeEntries.flags.${getSentenceKey(flag, amount)}`, {
             distance: formatDistance(amount),
             duration: formatMinutes(Math.abs(amount)),
         })

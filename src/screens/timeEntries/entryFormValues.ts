@@ -7,6 +7,7 @@ import type {
 } from '../../api/generated'
 import { i18n } from '../../i18n/i18n'
 import { toInstant, toLocalDate, toLocalTime } from '../../utils/dates'
+import { omitUnchangedFields } from '../../utils/omitUnchangedFields'
 
 const MAX_REASON_LENGTH = 1000
 
@@ -164,13 +165,6 @@ export function toFormValues(
     }
 }
 
-function getIfChanged<Value>(
-    value: Value,
-    initialValue: unknown,
-): Value | undefined {
-    return value === initialValue ? undefined : value
-}
-
 /** Returns only the fields that differ from `entry`, so that the others stay exactly as they are. */
 export function toEditRequest(
     values: EntryFormValues,
@@ -179,14 +173,11 @@ export function toEditRequest(
 ): PatchedTimeEntryEditRequest {
     const isBreakChanged =
         values.break_minutes !== toFormValues(entry, timeZone).break_minutes
+    const { site_id, job_id, task_id } = values
+    const start = resolveStart(values, entry, timeZone)
+    const end = values.end ? resolveEnd(values, entry, timeZone) : undefined
     return {
-        site_id: getIfChanged(values.site_id, entry.site_id),
-        job_id: getIfChanged(values.job_id, entry.job_id),
-        task_id: getIfChanged(values.task_id, entry.task_id),
-        start: getIfChanged(resolveStart(values, entry, timeZone), entry.start),
-        end: values.end
-            ? getIfChanged(resolveEnd(values, entry, timeZone), entry.end)
-            : undefined,
+        ...omitUnchangedFields({ site_id, job_id, task_id, start, end }, entry),
         break_minutes: isBreakChanged
             ? Number(values.break_minutes)
             : undefined,

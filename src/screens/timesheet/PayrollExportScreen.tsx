@@ -6,7 +6,6 @@ import { z } from 'zod'
 import { useGetTimeEntrySummaryQuery } from '../../api/generated'
 import { FilterBar, ToggleChip } from '../../components/FilterChip'
 import { DateField } from '../../components/form/DateTimeField'
-import { FieldRow } from '../../components/form/FieldRow'
 import { SegmentedField } from '../../components/form/SegmentedField'
 import { SubmitButton } from '../../components/form/SubmitButton'
 import { SwitchField } from '../../components/form/SwitchField'
@@ -158,18 +157,16 @@ export default function PayrollExportScreen() {
                 ))}
             </FilterBar>
             <ScrollContent>
-                <FieldRow>
-                    <DateField
-                        control={control}
-                        name="start_date"
-                        label={t('timesheet.export.from')}
-                    />
-                    <DateField
-                        control={control}
-                        name="end_date"
-                        label={t('timesheet.export.to')}
-                    />
-                </FieldRow>
+                <DateField
+                    control={control}
+                    name="start_date"
+                    label={t('timesheet.export.from')}
+                />
+                <DateField
+                    control={control}
+                    name="end_date"
+                    label={t('timesheet.export.to')}
+                />
                 <RefusedEventsNotice />
                 {start_date <= end_date && (
                     <ExportPreview

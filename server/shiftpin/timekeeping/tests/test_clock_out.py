@@ -3,7 +3,13 @@ import pytest
 from shiftpin.companies.tests.clients import get_error
 from shiftpin.sites.tests.factories import SiteFactory
 from shiftpin.timekeeping.tests.factories import TimeEntryFactory
-from shiftpin.timekeeping.tests.phone import OUTSIDE, edit_entry, list_results, to_instant
+from shiftpin.timekeeping.tests.phone import (
+    OUTSIDE,
+    edit_entry,
+    get_flag_values,
+    list_results,
+    to_instant,
+)
 
 
 @pytest.mark.parametrize(
@@ -178,6 +184,13 @@ class TestReportedEnd:
         self.report_end(phone, **OUTSIDE)
 
         assert list_results(admin_client, "/alerts") == []
+
+    def test_time_after_it_is_not_counted_as_off_site(self, phone):
+        phone.send_positions([OUTSIDE] * 12, start_time="16:50")
+
+        self.report_end(phone)
+
+        assert get_flag_values(phone.get_entry())["left_site"] == 5
 
     def test_next_clock_in_can_follow(self, phone):
         self.report_end(phone)

@@ -5,7 +5,13 @@ from shiftpin.sites.tests.factories import (
     JobFactory,
 )
 from shiftpin.timekeeping.tests.factories import TimeEntryFactory
-from shiftpin.timekeeping.tests.phone import edit_entry, list_results, to_instant
+from shiftpin.timekeeping.tests.phone import (
+    OUTSIDE,
+    edit_entry,
+    get_flag_values,
+    list_results,
+    to_instant,
+)
 
 INVALID_VALUES = [
     ({"edit_reason": "  "}, "edit_reason"),
@@ -233,3 +239,11 @@ class TestOpenEntry:
         response = edit_entry(employee_client, entry.id, end=to_instant("15:00"))
 
         assert get_error(response) == (409, "entry_open", None)
+
+    def test_time_after_its_end_is_not_counted_as_off_site(self, admin_client, phone):
+        entry_id = phone.clock_in().json()["time_entry_id"]
+        phone.send_positions([OUTSIDE] * 12, start_time="17:05")
+
+        entry = edit_entry(admin_client, entry_id, end=to_instant("17:00")).json()
+
+        assert get_flag_values(entry)["left_site"] == 0

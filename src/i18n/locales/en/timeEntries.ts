@@ -15,6 +15,7 @@ export const timeEntries = {
         clock_skew: 'Phone clock was {{duration}} ahead',
         clock_skew_behind: 'Phone clock was {{duration}} behind',
         left_site: 'Left site for {{duration}}',
+        left_site_no_duration: 'Left the site',
         tracking_gap: 'No location for {{duration}}',
         missing_clock_out: 'No clock-out after 16 h',
         long_break: 'Break of {{duration}}',

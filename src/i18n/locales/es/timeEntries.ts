@@ -17,6 +17,7 @@ export const timeEntries: Translations['timeEntries'] = {
         clock_skew: 'El reloj del teléfono iba {{duration}} adelantado',
         clock_skew_behind: 'El reloj del teléfono iba {{duration}} atrasado',
         left_site: 'Fuera del sitio durante {{duration}}',
+        left_site_no_duration: 'Salió del sitio',
         tracking_gap: 'Sin ubicación durante {{duration}}',
         missing_clock_out: 'Sin salida tras 16 h',
         long_break: 'Descanso de {{duration}}',
