@@ -1,11 +1,12 @@
 import math
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
+from uuid import UUID
 
 from django.utils import timezone
 
 from shiftpin.attendance.shift_attendance import ShiftAttendance, load_attendance
-from shiftpin.companies.models import Company, User
+from shiftpin.companies.models import Company
 from shiftpin.core.time import get_day_bounds
 from shiftpin.leave.models import LeaveRequest
 from shiftpin.scheduling.models import Shift
@@ -13,12 +14,14 @@ from shiftpin.sites.models import Site
 from shiftpin.timekeeping.models import TimeEntry, TimeEntryStatus
 
 MINUTE = timedelta(minutes=1)
+# Of shifts and time entries. Every watching admin refetches thousands of both at a shift change.
+LOADED_FIELDS = ("user_id", "site_id", "start", "end")
 
 
 @dataclass(frozen=True, kw_only=True)
 class DashboardRow:
-    user: User
-    site: Site | None = None
+    user_id: UUID
+    site_id: UUID | None = None
     shift: Shift | None = None
     time_entry: TimeEntry | None = None
     leave_request: LeaveRequest | None = None
@@ -40,7 +43,11 @@ def build_shift_row(
     shift: Shift, *, time_entry: TimeEntry | None = None, minutes: int | None = None
 ) -> DashboardRow:
     return DashboardRow(
-        user=shift.user, site=shift.site, shift=shift, time_entry=time_entry, minutes=minutes
+        user_id=shift.user_id,
+        site_id=shift.site_id,
+        shift=shift,
+        time_entry=time_entry,
+        minutes=minutes,
     )
 
 
@@ -88,8 +95,8 @@ def load_working_rows(*, company: Company, day: date, site: Site | None) -> list
     if site:
         open_entries = open_entries.filter(site=site)
     return [
-        DashboardRow(user=entry.user, site=entry.site, time_entry=entry)
-        for entry in open_entries.select_related("user", "site").order_by("user__name")
+        DashboardRow(user_id=entry.user_id, site_id=entry.site_id, time_entry=entry)
+        for entry in open_entries.only(*LOADED_FIELDS).order_by("user__name")
     ]
 
 
@@ -98,11 +105,10 @@ def load_leave_rows(*, company: Company, day: date) -> list[DashboardRow]:
         LeaveRequest.objects.approved()
         .overlapping(day, day)
         .filter(company=company, user__active=True)
-        .select_related("user")
         .order_by("user__name")
     )
     return [
-        DashboardRow(user=leave_request.user, leave_request=leave_request)
+        DashboardRow(user_id=leave_request.user_id, leave_request=leave_request)
         for leave_request in leave_requests
     ]
 
@@ -113,13 +119,13 @@ def build_dashboard(*, company: Company, day: date, site: Site | None) -> Dashbo
     day_shifts = Shift.objects.published().overlapping(day_start, day_end).filter(company=company)
     if site:
         day_shifts = day_shifts.filter(site=site)
-    shifts = list(day_shifts.select_related("user", "site").order_by("user__name", "start"))
+    shifts = list(day_shifts.only(*LOADED_FIELDS).order_by("user__name", "start"))
 
     leave_rows = load_leave_rows(company=company, day=day)
     if site:
         # Leave has no site, so it concerns the sites where the person has a shift that day.
         rostered_user_ids = {shift.user_id for shift in shifts}
-        leave_rows = [row for row in leave_rows if row.user.id in rostered_user_ids]
+        leave_rows = [row for row in leave_rows if row.user_id in rostered_user_ids]
 
     dashboard = Dashboard(
         date=day,

@@ -12,21 +12,41 @@ class DashboardQuerySerializer(serializers.Serializer[None]):
 
 
 class DashboardRowSerializer(serializers.Serializer[DashboardRow]):
-    user_id = serializers.UUIDField(source="user.id")
-    user_name = serializers.CharField(source="user.name")
-    mobile = serializers.CharField(source="user.mobile")
-    site_name = serializers.CharField(source="site.name", allow_null=True)
-    shift_id = serializers.UUIDField(source="shift.id", allow_null=True)
-    shift_start = serializers.DateTimeField(source="shift.start", allow_null=True)
-    shift_end = serializers.DateTimeField(source="shift.end", allow_null=True)
-    time_entry_id = serializers.UUIDField(source="time_entry.id", allow_null=True)
-    time_entry_start = serializers.DateTimeField(source="time_entry.start", allow_null=True)
-    time_entry_end = serializers.DateTimeField(source="time_entry.end", allow_null=True)
-    leave_request_id = serializers.UUIDField(source="leave_request.id", allow_null=True)
-    leave_end_date = serializers.DateField(source="leave_request.end_date", allow_null=True)
+    user_id = serializers.UUIDField()
+    user_name = serializers.CharField()
+    mobile = serializers.CharField()
+    site_name = serializers.CharField(allow_null=True)
+    shift_id = serializers.UUIDField(allow_null=True)
+    shift_start = serializers.DateTimeField(allow_null=True)
+    shift_end = serializers.DateTimeField(allow_null=True)
+    time_entry_id = serializers.UUIDField(allow_null=True)
+    time_entry_start = serializers.DateTimeField(allow_null=True)
+    time_entry_end = serializers.DateTimeField(allow_null=True)
+    leave_request_id = serializers.UUIDField(allow_null=True)
+    leave_end_date = serializers.DateField(allow_null=True)
     minutes = serializers.IntegerField(
         allow_null=True, help_text="How late or early, in late, not_arrived and early_leave."
     )
+
+    def to_representation(self, row: DashboardRow) -> dict[str, object]:
+        # Serializing field by field takes several times as long; the renderer encodes these types.
+        contact = self.context["contact_by_user_id"][row.user_id]
+        shift, entry, leave_request = row.shift, row.time_entry, row.leave_request
+        return {
+            "user_id": row.user_id,
+            "user_name": contact.name,
+            "mobile": contact.mobile,
+            "site_name": self.context["site_name_by_id"].get(row.site_id),
+            "shift_id": shift and shift.id,
+            "shift_start": shift and shift.start,
+            "shift_end": shift and shift.end,
+            "time_entry_id": entry and entry.id,
+            "time_entry_start": entry and entry.start,
+            "time_entry_end": entry and entry.end,
+            "leave_request_id": leave_request and leave_request.id,
+            "leave_end_date": leave_request and leave_request.end_date,
+            "minutes": row.minutes,
+        }
 
 
 class DashboardSerializer(serializers.Serializer[Dashboard]):

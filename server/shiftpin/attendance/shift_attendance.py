@@ -36,12 +36,15 @@ def is_entry_for_shift(entry: TimeEntry, shift: Shift) -> bool:
 def load_attendance(*, company: Company, shifts: Sequence[Shift]) -> list[ShiftAttendance]:
     if not shifts:
         return []
-    first_date = get_local_date(min(shift.start for shift in shifts), company.zone_info)
+    first_start = min(shift.start for shift in shifts)
+    first_date = get_local_date(first_start, company.zone_info)
     last_date = get_local_date(max(shift.end for shift in shifts), company.zone_info)
     entries = (
         TimeEntry.objects.filter(
             company=company, work_date__range=(first_date - timedelta(days=1), last_date)
         )
+        # This skips most of the previous day, none of which can match one of the shifts.
+        .exclude(end__lte=first_start, shift__start__lt=first_start)
         # A rejected entry still proves a clock-in, unless it was added by hand.
         .exclude(status=TimeEntryStatus.REJECTED, in_event__isnull=True)
         .only("user_id", "shift_id", "start", "end")

@@ -3,11 +3,13 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from shiftpin.attendance.contacts import load_contacts
 from shiftpin.attendance.dashboard import build_dashboard
 from shiftpin.attendance.serializers import DashboardQuerySerializer, DashboardSerializer
 from shiftpin.companies.permissions import IsAdmin
 from shiftpin.companies.users import get_request_user
 from shiftpin.core.time import get_local_today
+from shiftpin.sites.models import Site
 
 
 class DashboardView(APIView):
@@ -27,4 +29,8 @@ class DashboardView(APIView):
             day=query.validated_data.get("date") or get_local_today(company.zone_info),
             site=query.validated_data.get("site"),
         )
-        return Response(DashboardSerializer(dashboard).data)
+        context = {
+            "contact_by_user_id": load_contacts(company),
+            "site_name_by_id": dict(Site.objects.filter(company=company).values_list("id", "name")),
+        }
+        return Response(DashboardSerializer(dashboard, context=context).data)
