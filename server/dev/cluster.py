@@ -30,9 +30,18 @@ def wait_until(get_value: Callable[[], ValueT], *, timeout_seconds: float = 60) 
     return value
 
 
-def find_free_port() -> int:
+def reserve_port() -> int:
+    """Return a free port that a parallel test will not be given before its server has started.
+
+    A closed connection leaves the port in TIME_WAIT. The kernel then assigns it to no other
+    socket, but a server can still bind it by number.
+    """
     with socket.create_server((LOOPBACK_ADDRESS, 0)) as listener:
-        return int(listener.getsockname()[1])
+        port = int(listener.getsockname()[1])
+        with socket.create_connection((LOOPBACK_ADDRESS, port)):
+            accepted_socket, _ = listener.accept()
+            accepted_socket.close()
+        return port
 
 
 def is_port_open(port: int) -> bool:
@@ -104,7 +113,7 @@ class Cluster:
         return process
 
     def start_web(self, *, port: int | None = None) -> WebServer:
-        web_port = port or find_free_port()
+        web_port = port or reserve_port()
         process = self.start_process(
             sys.executable,
             "-m",

@@ -9,13 +9,13 @@ from http.server import BaseHTTPRequestHandler, HTTPServer
 from aiosmtpd import handlers
 from aiosmtpd.controller import Controller
 
-from dev.cluster import LOOPBACK_ADDRESS, find_free_port
+from dev.cluster import LOOPBACK_ADDRESS, reserve_port
 
 
 class SmtpReceiver(handlers.Message):
     def __init__(self) -> None:
         super().__init__()
-        self.port = find_free_port()
+        self.port = reserve_port()
         self.url = f"smtp://{LOOPBACK_ADDRESS}:{self.port}"
         self.messages: list[Message] = []
 
@@ -34,7 +34,7 @@ class SmtpReceiver(handlers.Message):
 
 class SmsWebhookReceiver:
     def __init__(self) -> None:
-        self.port = find_free_port()
+        self.port = reserve_port()
         self.url = f"http://{LOOPBACK_ADDRESS}:{self.port}/sms"
         self.messages: list[dict[str, str]] = []
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from dev.cluster import LOOPBACK_ADDRESS, find_free_port, is_port_open, wait_until
+from dev.cluster import LOOPBACK_ADDRESS, is_port_open, reserve_port, wait_until
 from shiftpin.companies.tests.factories import AdminFactory
 from shiftpin.scheduling.tests.factories import ShiftFactory
 from shiftpin.sites.tests.factories import JobFactory
@@ -14,7 +14,7 @@ class RedisServer:
 
     def __init__(self, cluster):
         self.cluster = cluster
-        self.port = find_free_port()
+        self.port = reserve_port()
         cluster.environment["REDIS_URL"] = f"redis://{LOOPBACK_ADDRESS}:{self.port}/0"
 
     def start(self):

@@ -9,8 +9,8 @@ import pytest
 from websockets.sync.client import connect
 
 from config.base_settings import SERVER_DIRECTORY
-from dev.cluster import LOOPBACK_ADDRESS, find_free_port, is_port_open, wait_until
-from dev.sockets import receive_message
+from dev.cluster import LOOPBACK_ADDRESS, is_port_open, reserve_port, wait_until
+from dev.sockets import TIMEOUT_SECONDS, receive_message
 from shiftpin.companies.tests.clients import get_error, get_token
 from shiftpin.core.errors import MEGABYTE
 from shiftpin.core.models import ThrottleWindow
@@ -49,7 +49,7 @@ def ssl_context(tmp_path):
 def proxy_address(cluster, tmp_path, ssl_context):
     cluster.environment.update(PRODUCTION_ENVIRONMENT)
     server = cluster.start_web()
-    port = find_free_port()
+    port = reserve_port()
     site_configuration = (
         (SERVER_DIRECTORY / "deploy" / "nginx.conf")
         .read_text()
@@ -83,7 +83,9 @@ def test_next_url_has_the_public_scheme_and_host(send_request, proxy_address, ad
 
 
 def test_websocket_passes_through(proxy_address, ssl_context, admin):
-    with connect(f"wss://{proxy_address}/ws", ssl=ssl_context, proxy=None) as socket:
+    url = f"wss://{proxy_address}/ws"
+
+    with connect(url, ssl=ssl_context, proxy=None, open_timeout=TIMEOUT_SECONDS) as socket:
         socket.send(json.dumps({"token": get_token(admin)}))
 
         assert receive_message(socket, "ready") == {"type": "ready"}
