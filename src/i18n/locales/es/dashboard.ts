@@ -7,7 +7,7 @@ export const dashboard: Translations['dashboard'] = {
         working: 'Trabajando',
         late: 'Con retraso',
         absent: 'Faltas',
-        early_leave: 'Salida anticipada',
+        early_leave: 'Salió antes',
         not_arrived: 'Sin llegar',
         on_leave: 'Con ausencia aprobada',
     },
