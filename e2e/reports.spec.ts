@@ -57,21 +57,37 @@ test('Combine makes one PDF that holds both subcontractor reports', async ({
     )
 })
 
-test('a report made offline is shared at once, and arrives once after a restart', async ({
+async function submitReportOffline(page: Page) {
+    await expect(page.getByText('No daily reports yet')).toBeVisible()
+    await setOnline(page, false)
+    await fillReport(page)
+    await page.getByRole('button', { name: 'Submit and share' }).click()
+    return waitForSharedFile(page)
+}
+
+test('a report made offline is shared at once', async ({
     company,
     openApp,
 }) => {
     await company.createSite()
     const page = await openApp(await company.createEmployee(), '/daily-reports')
-    await expect(page.getByText('No daily reports yet')).toBeVisible()
-    await setOnline(page, false)
 
-    await fillReport(page)
-    await page.getByRole('button', { name: 'Submit and share' }).click()
-    expect((await waitForSharedFile(page)).mimeType).toBe('application/pdf')
+    const sharedFile = await submitReportOffline(page)
+
+    expect(sharedFile.mimeType).toBe('application/pdf')
     expect((await waitForPrintedPdf(page)).pageTexts).toEqual([
         expect.stringContaining(NOTES),
     ])
+})
+
+test('a report made offline arrives once after a restart', async ({
+    company,
+    openApp,
+}) => {
+    await company.createSite()
+    const page = await openApp(await company.createEmployee(), '/daily-reports')
+    await submitReportOffline(page)
+
     await page.reload()
     await expect(page.getByText('Waiting to send')).toBeVisible()
     await setOnline(page, true)

@@ -190,10 +190,13 @@ test('review mode moves to the next entry after each decision', async ({
     openApp,
 }) => {
     await recordMorning(company, employee, job)
-    const colleague = await company.createEmployee({ name: 'Mia Lopez' })
+    const otherEmployee = await company.createEmployee({ name: 'Mia Lopez' })
     await clockOutThroughApi(
-        colleague,
-        await clockInThroughApi(colleague, { job_id: job.id, is_mocked: true }),
+        otherEmployee,
+        await clockInThroughApi(otherEmployee, {
+            job_id: job.id,
+            is_mocked: true,
+        }),
     )
     const page = await openApp(company.admin, '/time-entries?status=submitted')
 
@@ -215,10 +218,10 @@ test('approving all clean entries and sharing the export takes five taps from th
     openApp,
 }) => {
     await recordMorning(company, employee, job)
-    const colleague = await company.createEmployee({ name: '=Zoë Núñez' })
+    const otherEmployee = await company.createEmployee({ name: '=Zoë Núñez' })
     await clockOutThroughApi(
-        colleague,
-        await clockInThroughApi(colleague, { job_id: job.id }),
+        otherEmployee,
+        await clockInThroughApi(otherEmployee, { job_id: job.id }),
     )
     const page = await openApp(company.admin)
 

@@ -11,4 +11,3 @@ function getDemoLogin(roleLabel: string): Credentials {
 
 export const DEMO_ADMIN = getDemoLogin('Admin')
 export const DEMO_EMPLOYEE = getDemoLogin('Employee')
-export const DEMO_SUBCONTRACTOR = getDemoLogin('Subcontractor lead')

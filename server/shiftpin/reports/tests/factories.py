@@ -2,9 +2,9 @@ from datetime import date
 
 import factory
 
-from shiftpin.companies.tests.factories import AdminFactory, UserFactory
+from shiftpin.companies.tests.factories import UserFactory
 from shiftpin.media.tests.signatures import SignatureFactory
-from shiftpin.reports.models import CombinedReport, DailyReport
+from shiftpin.reports.models import DailyReport
 from shiftpin.sites.tests.factories import SiteFactory
 
 
@@ -27,14 +27,3 @@ class DailyReportFactory(factory.django.DjangoModelFactory):
     notes = "First fix complete"
     headcount = 4
     signature = factory.SubFactory(SignatureFactory, uploader=factory.SelfAttribute("..author"))
-
-
-class CombinedReportFactory(factory.django.DjangoModelFactory):
-    class Meta:
-        model = CombinedReport
-
-    site = factory.SubFactory(SiteFactory)
-    company = factory.SelfAttribute("site.company")
-    date = date(2026, 12, 7)
-    supplement_number = 0
-    created_by = factory.SubFactory(AdminFactory, company=factory.SelfAttribute("..company"))

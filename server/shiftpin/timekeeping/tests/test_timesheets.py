@@ -16,7 +16,7 @@ def entries_by_name(employee, other_employee, site, job):
         "flagged": create_entry(8, flag_values={"edited": None}),
         "rejected": create_entry(9, status="rejected"),
         "open": create_entry(10, end=None),
-        "colleague": create_entry(
+        "other_employee": create_entry(
             7, user=other_employee, site=SiteFactory(company=site.company), job=None
         ),
     }
@@ -34,8 +34,8 @@ def list_entry_names(client, entries_by_name, **filters):
 @pytest.mark.parametrize(
     ("filters", "expected_names"),
     [
-        ({"status": "submitted"}, {"flagged", "colleague"}),
-        ({"status": "submitted", "flagged": "false"}, {"colleague"}),
+        ({"status": "submitted"}, {"flagged", "other_employee"}),
+        ({"status": "submitted", "flagged": "false"}, {"other_employee"}),
         ({"flagged": "true"}, {"flagged"}),
         ({"start_date": "2026-12-08", "end_date": "2026-12-09"}, {"flagged", "rejected"}),
     ],
@@ -46,13 +46,13 @@ def test_list_filters(admin_client, entries_by_name, filters, expected_names):
 
 @pytest.mark.parametrize("field_name", ["user_id", "site_id"])
 def test_list_filters_by_reference(admin_client, entries_by_name, field_name):
-    filters = {field_name: getattr(entries_by_name["colleague"], field_name)}
+    filters = {field_name: getattr(entries_by_name["other_employee"], field_name)}
 
-    assert list_entry_names(admin_client, entries_by_name, **filters) == {"colleague"}
+    assert list_entry_names(admin_client, entries_by_name, **filters) == {"other_employee"}
 
 
 def test_employee_lists_only_own_entries(other_employee_client, entries_by_name):
-    assert list_entry_names(other_employee_client, entries_by_name) == {"colleague"}
+    assert list_entry_names(other_employee_client, entries_by_name) == {"other_employee"}
 
 
 def test_employee_summary_covers_only_own_entries(other_employee_client, entries_by_name):
