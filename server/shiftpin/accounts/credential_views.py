@@ -1,10 +1,7 @@
-from typing import Any
-
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.serializers import Serializer
 from rest_framework.views import APIView
 
 from shiftpin.accounts.contact_changes import (
@@ -37,12 +34,7 @@ from shiftpin.accounts.throttles import (
 )
 from shiftpin.accounts.tokens import issue_token
 from shiftpin.companies.users import get_request_user
-
-
-def validate_body(request: Request, serializer_class: type[Serializer[None]]) -> dict[str, Any]:
-    serializer = serializer_class(data=request.data, context={"request": request})
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+from shiftpin.core.request_input import validate_input
 
 
 class PasswordResetView(APIView):
@@ -55,7 +47,7 @@ class PasswordResetView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Email a code. The response is the same whether or not the address has an account."""
-        request_password_reset(**validate_body(request, PasswordResetSerializer))
+        request_password_reset(**validate_input(request, PasswordResetSerializer))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
@@ -70,7 +62,7 @@ class PasswordResetConfirmationView(APIView):
         responses={204: None},
     )
     def post(self, request: Request) -> Response:
-        confirm_password_reset(**validate_body(request, PasswordResetConfirmationSerializer))
+        confirm_password_reset(**validate_input(request, PasswordResetConfirmationSerializer))
         # The failed sign-ins that led to the reset must not block the new password.
         SignInAccountThrottle().reset_count(request)
         return Response(status=status.HTTP_204_NO_CONTENT)
@@ -85,7 +77,7 @@ class PasswordChangeView(APIView):
     def post(self, request: Request) -> Response:
         """Change the caller's password. The returned token replaces the revoked one."""
         user = get_request_user(request)
-        body = validate_body(request, PasswordChangeSerializer)
+        body = validate_input(request, PasswordChangeSerializer)
         replace_password(user=user, password=body["new_password"])
         return Response(TokenSerializer({"token": issue_token(user)}).data)
 
@@ -97,7 +89,7 @@ class EmailChangeView(APIView):
         operation_id="requestEmailChange", request=EmailChangeSerializer, responses={204: None}
     )
     def post(self, request: Request) -> Response:
-        body = validate_body(request, EmailChangeSerializer)
+        body = validate_input(request, EmailChangeSerializer)
         request_email_change(user=get_request_user(request), email=body["email"])
         return Response(status=status.HTTP_204_NO_CONTENT)
 
@@ -108,7 +100,7 @@ class EmailChangeConfirmationView(APIView):
     )
     def post(self, request: Request) -> Response:
         user = get_request_user(request)
-        confirm_email_change(user=user, **validate_body(request, CodeSerializer))
+        confirm_email_change(user=user, **validate_input(request, CodeSerializer))
         return Response(ProfileSerializer(user).data)
 
 
@@ -119,7 +111,7 @@ class MobileChangeView(APIView):
         operation_id="requestMobileChange", request=MobileChangeSerializer, responses={204: None}
     )
     def post(self, request: Request) -> Response:
-        body = validate_body(request, MobileChangeSerializer)
+        body = validate_input(request, MobileChangeSerializer)
         request_mobile_change(user=get_request_user(request), mobile=body["mobile"])
         return Response(status=status.HTTP_204_NO_CONTENT)
 
@@ -130,5 +122,5 @@ class MobileChangeConfirmationView(APIView):
     )
     def post(self, request: Request) -> Response:
         user = get_request_user(request)
-        confirm_mobile_change(user=user, **validate_body(request, CodeSerializer))
+        confirm_mobile_change(user=user, **validate_input(request, CodeSerializer))
         return Response(ProfileSerializer(user).data)

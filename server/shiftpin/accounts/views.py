@@ -25,6 +25,7 @@ from shiftpin.accounts.tokens import issue_token, revoke_token
 from shiftpin.companies.models import Company, User
 from shiftpin.companies.permissions import IsAdminOrReadOnly
 from shiftpin.companies.users import get_request_user
+from shiftpin.core.request_input import validate_input
 from shiftpin.core.transactions import write_transaction
 from shiftpin.media.sharing import share_with_company
 from shiftpin.notifications.live_updates import PublishChangesMixin
@@ -41,9 +42,8 @@ class SignInView(APIView):
 
     @extend_schema(operation_id="signIn", request=SignInSerializer, responses=SessionSerializer)
     def post(self, request: Request) -> Response:
-        credentials = SignInSerializer(data=request.data)
-        credentials.is_valid(raise_exception=True)
-        user = authenticate(**credentials.validated_data)
+        credentials = validate_input(request, SignInSerializer)
+        user = authenticate(**credentials)
         if user is None:
             raise AuthenticationFailed(_("Ask your administrator for an account"))
         SignInAccountThrottle().reset_count(request)

@@ -8,6 +8,7 @@ from shiftpin.attendance.dashboard import build_dashboard
 from shiftpin.attendance.serializers import DashboardQuerySerializer, DashboardSerializer
 from shiftpin.companies.permissions import IsAdmin
 from shiftpin.companies.users import get_request_user
+from shiftpin.core.request_input import validate_input
 from shiftpin.core.time import get_local_today
 from shiftpin.sites.models import Site
 
@@ -21,13 +22,12 @@ class DashboardView(APIView):
 
         A person with two shifts can have two rows in one list.
         """
-        query = DashboardQuerySerializer(data=request.query_params, context={"request": request})
-        query.is_valid(raise_exception=True)
+        query = validate_input(request, DashboardQuerySerializer)
         company = get_request_user(request).company
         dashboard = build_dashboard(
             company=company,
-            day=query.validated_data.get("date") or get_local_today(company.zone_info),
-            site=query.validated_data.get("site"),
+            day=query.get("date") or get_local_today(company.zone_info),
+            site=query.get("site"),
         )
         context = {
             "contact_by_user_id": load_contacts(company),

@@ -13,6 +13,7 @@ from shiftpin.companies.permissions import IsAdmin
 from shiftpin.companies.users import get_request_user
 from shiftpin.companies.views import CompanyScopedViewSet
 from shiftpin.core.idempotency import IdempotentCreateMixin
+from shiftpin.core.request_input import validate_input
 from shiftpin.incidents.incidents import change_incident_status
 from shiftpin.incidents.models import Incident
 from shiftpin.incidents.serializers import IncidentSerializer, IncidentStatusSerializer
@@ -54,11 +55,10 @@ class IncidentViewSet(
     @extend_schema(request=IncidentStatusSerializer)
     def partial_update(self, request: Request, pk: str) -> Response:
         incident = self.get_object()
-        change = IncidentStatusSerializer(data=request.data)
-        change.is_valid(raise_exception=True)
+        change = validate_input(request, IncidentStatusSerializer)
         change_incident_status(
             incident=incident,
-            status=change.validated_data["status"],
+            status=change["status"],
             admin=get_request_user(request),
         )
         return Response(self.get_serializer(incident).data)

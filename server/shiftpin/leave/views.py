@@ -14,6 +14,7 @@ from shiftpin.companies.filters import CalendarDateFilter
 from shiftpin.companies.permissions import IsAdmin
 from shiftpin.companies.users import get_request_user
 from shiftpin.companies.views import CompanyScopedViewSet
+from shiftpin.core.request_input import validate_input
 from shiftpin.leave.leave_requests import (
     create_leave_request,
     review_leave_request,
@@ -82,12 +83,11 @@ class LeaveRequestViewSet(
 
     def save_review(self, status: LeaveRequest.Status) -> Response:
         leave_request = self.get_object()
-        review = LeaveReviewSerializer(data=self.request.data)
-        review.is_valid(raise_exception=True)
+        review = validate_input(self.request, LeaveReviewSerializer)
         review_leave_request(
             leave_request=leave_request,
             reviewer=get_request_user(self.request),
             status=status,
-            **review.validated_data,
+            **review,
         )
         return Response(self.get_serializer(leave_request).data)

@@ -11,6 +11,7 @@ from rest_framework.response import Response
 from shiftpin.companies.users import get_request_user
 from shiftpin.companies.views import CompanyScopedViewSet
 from shiftpin.core.idempotency import find_replayed_record
+from shiftpin.core.request_input import validate_input
 from shiftpin.media.models import MediaFile
 from shiftpin.media.serializers import MediaFileSerializer, MediaUploadSerializer
 from shiftpin.media.uploads import store_media_file
@@ -41,13 +42,12 @@ class MediaViewSet(CompanyScopedViewSet[MediaFile]):
     def create(self, request: Request) -> Response:
         if stored_file := self.find_stored_file():
             return Response(self.get_serializer(stored_file).data)
-        upload = MediaUploadSerializer(data=request.data)
-        upload.is_valid(raise_exception=True)
+        upload = validate_input(request, MediaUploadSerializer)
         try:
             media_file = store_media_file(
                 uploader=get_request_user(request),
-                file=upload.validated_data["file"],
-                media_id=upload.validated_data["id"],
+                file=upload["file"],
+                media_id=upload["id"],
             )
         except IntegrityError:
             if stored_file := self.find_stored_file():

@@ -4,6 +4,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from shiftpin.companies.users import get_request_user
+from shiftpin.core.request_input import validate_input
 from shiftpin.notifications.push_gateway import get_push_gateway
 from shiftpin.notifications.serializers import DeviceSerializer
 
@@ -14,9 +15,6 @@ class DeviceView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Replace the registration of the installation that `token` identifies."""
-        registration = DeviceSerializer(data=request.data)
-        registration.is_valid(raise_exception=True)
-        device = get_push_gateway().register_device(
-            user=get_request_user(request), **registration.validated_data
-        )
+        registration = validate_input(request, DeviceSerializer)
+        device = get_push_gateway().register_device(user=get_request_user(request), **registration)
         return Response(DeviceSerializer(device).data)

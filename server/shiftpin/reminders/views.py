@@ -8,6 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from shiftpin.companies.users import get_request_user
+from shiftpin.core.request_input import validate_input
 from shiftpin.core.transactions import write_transaction
 from shiftpin.notifications.models import Device
 from shiftpin.reminders.reminder import ReminderWindow
@@ -33,13 +34,12 @@ class ReminderListView(APIView):
         Every shift has a `clock_out` reminder, so that a phone can schedule it after an offline
         clock-in. The phone must schedule it only while the user is clocked in.
         """
-        query = ReminderQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
+        query = validate_input(request, ReminderQuerySerializer)
         user = get_request_user(request)
         now = timezone.now()
         window = ReminderWindow(company=user.company, user=user, start=now, end=now + LOOKAHEAD)
         reminders = build_reminders(window)
-        if kind := query.validated_data.get("kind"):
+        if kind := query.get("kind"):
             reminders = [reminder for reminder in reminders if reminder.kind == kind]
         return Response(ReminderListSerializer({"results": reminders, "next": None}).data)
 
@@ -56,9 +56,8 @@ class DeviceUnregistrationView(APIView):
 
         A phone that signed out offline has no session, so its random `token` is the credential.
         """
-        body = DeviceTokenSerializer(data=request.data)
-        body.is_valid(raise_exception=True)
-        devices = Device.objects.filter(token=body.validated_data["token"])
+        body = validate_input(request, DeviceTokenSerializer)
+        devices = Device.objects.filter(token=body["token"])
         # An unknown token must not take the write lock.
         if devices.exists():
             with write_transaction():

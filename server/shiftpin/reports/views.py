@@ -15,6 +15,7 @@ from shiftpin.companies.permissions import IsAdmin
 from shiftpin.companies.users import get_request_user
 from shiftpin.companies.views import CompanyScopedViewSet
 from shiftpin.core.idempotency import IdempotentCreateMixin
+from shiftpin.core.request_input import validate_input
 from shiftpin.reports.combined_reports import attach_pdf
 from shiftpin.reports.models import CombinedReport, DailyReport
 from shiftpin.reports.serializers import (
@@ -64,11 +65,10 @@ class DailyReportViewSet(
     @action(detail=False, url_path="combine-status", permission_classes=[IsAdmin])
     def get_combine_status(self, request: Request) -> Response:
         """Which subcontractors have reported for a site and date, and what is already combined."""
-        query = SiteDateSerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
+        query = validate_input(request, SiteDateSerializer)
         company_id = get_request_user(request).company_id
-        site = get_object_or_404(Site, company_id=company_id, id=query.validated_data["site_id"])
-        date = query.validated_data["date"]
+        site = get_object_or_404(Site, company_id=company_id, id=query["site_id"])
+        date = query["date"]
         status = {
             "reports": self.get_queryset().filter(site=site, date=date, is_subcontractor=True),
             "missing_subcontractors": find_missing_subcontractors(site=site, report_date=date),
@@ -100,7 +100,6 @@ class CombinedReportViewSet(
     def partial_update(self, request: Request, pk: str) -> Response:
         """Store the PDF that the app built from the combined report."""
         combined_report = self.get_object()
-        change = CombinedReportPdfSerializer(data=request.data, context={"request": request})
-        change.is_valid(raise_exception=True)
-        attach_pdf(combined_report=combined_report, pdf=change.validated_data["pdf"])
+        change = validate_input(request, CombinedReportPdfSerializer)
+        attach_pdf(combined_report=combined_report, pdf=change["pdf"])
         return Response(self.get_serializer(combined_report).data)

@@ -11,6 +11,7 @@ from rest_framework.serializers import BaseSerializer
 from shiftpin.companies.permissions import IsAdminOrReadOnly
 from shiftpin.companies.users import get_request_user
 from shiftpin.companies.views import CompanyModelViewSet
+from shiftpin.core.request_input import validate_input
 from shiftpin.scheduling.filters import ShiftFilterSet
 from shiftpin.scheduling.models import Shift
 from shiftpin.scheduling.serializers import (
@@ -63,11 +64,6 @@ class ShiftViewSet(CompanyModelViewSet[Shift]):
     def perform_destroy(self, instance: Shift) -> None:
         delete_shift(shift=instance)
 
-    def get_validated_body(self) -> Any:
-        serializer = self.get_serializer(data=self.request.data)
-        serializer.is_valid(raise_exception=True)
-        return serializer.validated_data
-
     @extend_schema(responses={201: CreatedShiftsSerializer})
     @action(
         detail=False,
@@ -77,7 +73,7 @@ class ShiftViewSet(CompanyModelViewSet[Shift]):
     )
     def bulk_create_shifts(self, request: Request) -> Response:
         """Create one shift for each user on each date, or none if any would overlap."""
-        shifts = self.get_validated_body()["shifts"]
+        shifts = validate_input(request, ShiftBatchSerializer)["shifts"]
         create_shifts(shifts=shifts)
         result = CreatedShiftsSerializer({"created_shifts": shifts}, context={"request": request})
         return Response(result.data, status=status.HTTP_201_CREATED)
@@ -88,7 +84,9 @@ class ShiftViewSet(CompanyModelViewSet[Shift]):
     )
     def copy_week(self, request: Request) -> Response:
         """Copy 7 days of shifts as drafts at the same local times."""
-        result = copy_week(company=get_request_user(request).company, **self.get_validated_body())
+        result = copy_week(
+            company=get_request_user(request).company, **validate_input(request, CopyWeekSerializer)
+        )
         return Response(CopyWeekResultSerializer(result, context={"request": request}).data)
 
     @extend_schema(responses=PublishWeekResultSerializer)
@@ -101,6 +99,7 @@ class ShiftViewSet(CompanyModelViewSet[Shift]):
     def publish_week(self, request: Request) -> Response:
         """Publish 7 days of drafts, with one notification for each employee."""
         shifts = publish_week(
-            company=get_request_user(request).company, **self.get_validated_body()
+            company=get_request_user(request).company,
+            **validate_input(request, PublishWeekSerializer),
         )
         return Response(PublishWeekResultSerializer({"published_count": len(shifts)}).data)

@@ -23,6 +23,7 @@ from shiftpin.companies.permissions import IsAdmin
 from shiftpin.companies.users import get_request_user
 from shiftpin.companies.views import CompanyModelViewSet
 from shiftpin.core.idempotency import IdempotentCreateMixin
+from shiftpin.core.request_input import validate_input
 from shiftpin.notifications.live_updates import PublishChangesMixin
 
 
@@ -70,10 +71,9 @@ class TaskAssignmentViewSet(
     def remind_task_assignees(self, request: Request, pk: str) -> Response:
         """Remind everyone who has not finished the task item of `due_on`."""
         assignment = self.get_object()
-        body = AssignmentReminderSerializer(data=request.data)
-        body.is_valid(raise_exception=True)
+        body = validate_input(request, AssignmentReminderSerializer)
         reminded_count = send_manual_reminders(
             company=assignment.company,
-            task_items=TaskItem.objects.filter(assignment=assignment, **body.validated_data),
+            task_items=TaskItem.objects.filter(assignment=assignment, **body),
         )
         return Response({"reminded_count": reminded_count})

@@ -29,6 +29,7 @@ from shiftpin.companies.permissions import IsAdmin
 from shiftpin.companies.users import get_request_user
 from shiftpin.companies.views import CompanyScopedViewSet
 from shiftpin.core.idempotency import IdempotentCreateMixin
+from shiftpin.core.request_input import validate_input
 from shiftpin.core.time import get_local_today
 
 
@@ -71,11 +72,10 @@ class TaskItemViewSet(mixins.RetrieveModelMixin, TaskItemListViewSet):
     @extend_schema(parameters=[TaskBoardQuerySerializer], responses=TaskBoardSerializer)
     @action(detail=False, url_path="board", permission_classes=[IsAdmin])
     def get_task_board(self, request: Request) -> Response:
-        query = TaskBoardQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
+        query = validate_input(request, TaskBoardQuerySerializer)
         today = self.get_today()
-        board_date = query.validated_data.pop("date", today)
-        task_items = self.get_company_items().filter(**query.validated_data)
+        board_date = query.pop("date", today)
+        task_items = self.get_company_items().filter(**query)
         board = build_board(
             task_items=task_items.select_related("assignee", "site"),
             board_date=board_date,
@@ -87,11 +87,10 @@ class TaskItemViewSet(mixins.RetrieveModelMixin, TaskItemListViewSet):
     @action(detail=False, url_path="completion", permission_classes=[IsAdmin])
     def get_task_completion(self, request: Request) -> Response:
         """Count an assignment's finished task items on each of the 14 days up to `end_date`."""
-        query = TaskCompletionQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        end_date = query.validated_data.pop("end_date", self.get_today())
+        query = validate_input(request, TaskCompletionQuerySerializer)
+        end_date = query.pop("end_date", self.get_today())
         days = build_completion_days(
-            task_items=self.get_company_items().filter(**query.validated_data), end_date=end_date
+            task_items=self.get_company_items().filter(**query), end_date=end_date
         )
         return Response(TaskCompletionSerializer({"days": days}).data)
 

@@ -6,6 +6,7 @@ from rest_framework.views import APIView
 
 from shiftpin.companies.permissions import IsAdmin
 from shiftpin.companies.users import get_request_user
+from shiftpin.core.request_input import validate_input
 from shiftpin.employees.csv_import.plan import build_import_plan
 from shiftpin.employees.csv_import.reader import read_table
 from shiftpin.employees.csv_import.rows import validate_rows
@@ -30,11 +31,10 @@ class EmployeeImportView(APIView):
 
         A dry run lists invalid rows in `errors`. Otherwise they cause a 400, and nothing is stored.
         """
-        upload = EmployeeImportSerializer(data=request.data)
-        upload.is_valid(raise_exception=True)
-        table = read_table(upload.validated_data["file"].read())
+        upload = validate_input(request, EmployeeImportSerializer)
+        table = read_table(upload["file"].read())
         rows = validate_rows(table.rows, request=request)
-        run_import = build_import_plan if upload.validated_data["dry_run"] else store_import
+        run_import = build_import_plan if upload["dry_run"] else store_import
         plan = run_import(rows, admin=get_request_user(request))
         result = {"plan": plan, "ignored_columns": table.ignored_columns}
         return Response(EmployeeImportResultSerializer(result).data)

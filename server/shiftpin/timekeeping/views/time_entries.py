@@ -5,16 +5,16 @@ from django.http import StreamingHttpResponse
 from django.utils.translation import gettext as _
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
-from rest_framework import mixins, serializers, status
+from rest_framework import mixins, status
 from rest_framework.decorators import action
 from rest_framework.exceptions import PermissionDenied
-from rest_framework.permissions import SAFE_METHODS
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from shiftpin.companies.permissions import IsAdmin
 from shiftpin.companies.users import get_request_user
 from shiftpin.companies.views import CompanyScopedViewSet
+from shiftpin.core.request_input import validate_input
 from shiftpin.timekeeping import entry_edits, entry_reviews
 from shiftpin.timekeeping.export import export_entries
 from shiftpin.timekeeping.filters import TimeEntryFilterSet
@@ -45,13 +45,6 @@ from shiftpin.timekeeping.serializers.time_entries import (
 from shiftpin.timekeeping.summary import summarize_entries
 
 
-def parse_input(serializer_class: type[serializers.Serializer[Any]], request: Request) -> Any:
-    data = request.query_params if request.method in SAFE_METHODS else request.data
-    serializer = serializer_class(data=data, context={"request": request})
-    serializer.is_valid(raise_exception=True)
-    return serializer.validated_data
-
-
 class TimeEntryViewSet(
     mixins.ListModelMixin, mixins.RetrieveModelMixin, CompanyScopedViewSet[TimeEntry]
 ):
@@ -69,7 +62,7 @@ class TimeEntryViewSet(
     @extend_schema(request=NewTimeEntrySerializer)
     def create(self, request: Request) -> Response:
         editor = get_request_user(request)
-        values = parse_input(NewTimeEntrySerializer, request)
+        values = validate_input(request, NewTimeEntrySerializer)
         if values["user"] != editor and not editor.is_admin:
             raise PermissionDenied(_("You can only add your own hours."))
         edit_reason, in_event_id = values.pop("edit_reason"), values.pop("in_event_id", None)
@@ -82,7 +75,7 @@ class TimeEntryViewSet(
     @extend_schema(request=TimeEntryEditSerializer)
     def partial_update(self, request: Request, pk: str) -> Response:
         entry = self.get_object()
-        changes = parse_input(TimeEntryEditSerializer, request)
+        changes = validate_input(request, TimeEntryEditSerializer)
         entry_edits.edit_time_entry(
             entry,
             editor=get_request_user(request),
@@ -98,7 +91,7 @@ class TimeEntryViewSet(
         entry_reviews.approve_time_entry(
             self.get_object(),
             reviewer=get_request_user(request),
-            **parse_input(ExpectedVersionSerializer, request),
+            **validate_input(request, ExpectedVersionSerializer),
         )
         return self.retrieve(request)
 
@@ -108,7 +101,7 @@ class TimeEntryViewSet(
         entry_reviews.reject_time_entry(
             self.get_object(),
             reviewer=get_request_user(request),
-            **parse_input(EntryRejectionSerializer, request),
+            **validate_input(request, EntryRejectionSerializer),
         )
         return self.retrieve(request)
 
@@ -118,14 +111,14 @@ class TimeEntryViewSet(
         entry_reviews.reopen_time_entry(
             self.get_object(),
             reviewer=get_request_user(request),
-            **parse_input(EntryReopeningSerializer, request),
+            **validate_input(request, EntryReopeningSerializer),
         )
         return self.retrieve(request)
 
     @extend_schema(request=BulkApprovalSerializer, responses=BulkApprovalResultSerializer)
     @action(detail=False, methods=["post"], url_path="bulk-approve", permission_classes=[IsAdmin])
     def approve_time_entries(self, request: Request) -> Response:
-        versions = parse_input(BulkApprovalSerializer, request)["entries"]
+        versions = validate_input(request, BulkApprovalSerializer)["entries"]
         result = entry_reviews.approve_time_entries(
             expected_updated_at_by_id={row["id"]: row["expected_updated_at"] for row in versions},
             reviewer=get_request_user(request),
@@ -153,7 +146,7 @@ class TimeEntryViewSet(
     @action(detail=False, url_path="export", permission_classes=[IsAdmin])
     def export_time_entries(self, request: Request) -> StreamingHttpResponse:
         """Approved entries by default. Open and rejected entries are never exported."""
-        query = parse_input(ExportQuerySerializer, request)
+        query = validate_input(request, ExportQuerySerializer)
         statuses = [TimeEntryStatus.APPROVED]
         if query["include_submitted"] or request.query_params.get("status"):
             statuses.append(TimeEntryStatus.SUBMITTED)
