@@ -1,7 +1,7 @@
 import type { Device } from '../../src/device/device'
 import { createEmitter } from '../../src/utils/emitter'
 import type { Coordinates } from '../../src/utils/geofence'
-import { getFilename } from '../../src/utils/paths'
+import { getFileName } from '../../src/utils/fileNames'
 import type { PreviewControls, PreviewSettings } from '../controls'
 import { alarms, appendOutput, output, settings, shareDialog } from '../state'
 import { fakeCamera } from './camera'
@@ -72,7 +72,7 @@ export async function createPreviewDevice(getSite: () => Coordinates) {
         sharing: {
             shareFile: ({ path, mimeType }) => {
                 const file = {
-                    name: getFilename(path),
+                    name: getFileName(path),
                     mimeType,
                     url: files.getUri(path),
                 }

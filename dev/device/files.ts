@@ -1,5 +1,5 @@
 import type { FilesAdapter } from '../../src/device/files'
-import { getFilename } from '../../src/utils/paths'
+import { getFileName } from '../../src/utils/fileNames'
 import { settings } from '../state'
 import { decodeBase64, encodeBase64, fetchBlob } from './blobs'
 
@@ -66,7 +66,7 @@ export async function createFakeFiles(): Promise<FilesAdapter> {
         appendToForm: (form, fieldName, { path, mimeType }) =>
             form.append(
                 fieldName,
-                new File([getBlob(path)], getFilename(path), {
+                new File([getBlob(path)], getFileName(path), {
                     type: mimeType,
                 }),
             ),

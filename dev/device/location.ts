@@ -17,7 +17,7 @@ interface FakeLocationAdapter extends LocationAdapter {
 }
 
 /** Returns null while the position setting is `noFix`. */
-export function buildReading(
+function buildReading(
     site: Coordinates,
     timestamp: number,
 ): LocationReading | null {

@@ -10,7 +10,7 @@ const ALARM_POLL_INTERVAL_MS = 1000
 
 const taps = createEmitter<string>()
 
-export function dismissNotification(id: string) {
+function dismissNotification(id: string) {
     output.update({
         shownNotifications: output
             .get()

@@ -6,7 +6,7 @@ import { i18n } from '../i18n/i18n'
 import { connectivityChanged, tokenRejected } from './actions'
 import { parseErrorResponse, UNREACHABLE_ERROR, type ApiError } from './errors'
 
-export const IDLE_TIMEOUT_MS = 15_000
+const IDLE_TIMEOUT_MS = 15_000
 
 export interface ApiRequest {
     /** A path that starts with a slash. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useUploadFileMutation } from '../api/media'
 import { useDevice } from '../context/DeviceProvider'
 import { useSnackbar } from '../context/SnackbarProvider'
-import type { RemoteFile } from '../services/documentCache'
+import { toRemoteFile, type RemoteFile } from '../services/documentCache'
 import { toSafeFileName } from '../utils/fileNames'
 
 const MAX_SIZE_MB = 25
@@ -44,13 +44,13 @@ export function useDocumentUpload(): () => Promise<RemoteFile | null> {
         const directory = `uploads/${id}`
         const path = `${directory}/${toSafeFileName(pickedDocument.name)}`
         await files.moveIntoDocuments(pickedDocument.uri, path)
-        const { file_name, content_type, size_bytes } = await uploadFile({
+        const mediaFile = await uploadFile({
             id,
             path,
             mimeType: pickedDocument.mimeType,
         })
             .unwrap()
             .finally(() => files.remove(directory))
-        return { file_id: id, file_name, content_type, size_bytes }
+        return toRemoteFile(mediaFile)
     }
 }

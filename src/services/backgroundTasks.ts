@@ -11,7 +11,7 @@ import { reconcileTracking } from './tracking/locationTracking'
 import { recordReadings, selectWorkingState } from './tracking/recordReadings'
 
 // Android ends a background job after 15 s, which equals the timeout of one request.
-export const BACKGROUND_SYNC_TIMEOUT_MS = 10_000
+const BACKGROUND_SYNC_TIMEOUT_MS = 10_000
 
 /** In the background no socket reports that an admin has closed the entry. */
 function refreshOpenEntry(): AppThunk {

@@ -1,4 +1,4 @@
-import type { SiteDocument } from '../api/generated'
+import type { MediaFile, SiteDocument } from '../api/generated'
 import { UNREACHABLE_ERROR } from '../api/errors'
 import type { StoredFile } from '../device/types'
 import { addStoreListener } from '../store/listeners'
@@ -16,6 +16,15 @@ export type RemoteFile = Pick<
     SiteDocument,
     'file_id' | 'file_name' | 'content_type' | 'size_bytes'
 >
+
+export function toRemoteFile({
+    id,
+    file_name,
+    content_type,
+    size_bytes,
+}: MediaFile): RemoteFile {
+    return { file_id: id, file_name, content_type, size_bytes }
+}
 
 /** Emits the path of each file that finishes downloading. */
 export const downloadEmitter = createEmitter<string>()

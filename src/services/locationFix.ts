@@ -1,7 +1,7 @@
 import type { LocationAdapter, LocationReading } from '../device/location'
 import { MAX_ACCURACY_M } from '../utils/geofence'
 
-export const LOCATION_FIX_TIMEOUT_MS = 20_000
+const LOCATION_FIX_TIMEOUT_MS = 20_000
 
 // A watcher's first reading can be the system's cached one, from another location.
 const MAX_READING_AGE_MS = 30_000
@@ -34,7 +34,7 @@ export function acquireLocationFix(
         let stopWatching: (() => void) | undefined
         const timeout = setTimeout(settleWithoutFix, LOCATION_FIX_TIMEOUT_MS)
 
-        function settle(fix: LocationFix | null) {
+        function settleAttempt(fix: LocationFix | null) {
             if (isSettled) return
             isSettled = true
             clearTimeout(timeout)
@@ -44,11 +44,11 @@ export function acquireLocationFix(
         }
 
         function settleWithoutFix() {
-            settle(null)
+            settleAttempt(null)
         }
 
         function handleReading(reading: LocationReading) {
-            if (isLocationFix(reading)) settle(reading)
+            if (isLocationFix(reading)) settleAttempt(reading)
         }
 
         signal?.addEventListener('abort', settleWithoutFix)

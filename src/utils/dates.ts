@@ -24,11 +24,11 @@ export function toZonedDate(instant: Instant, timeZone: string): Date {
     return new TZDate(new Date(instant).getTime(), timeZone)
 }
 
-export function toDateString(value: Date): string {
+function toDateString(value: Date): string {
     return lightFormat(value, DATE_PATTERN)
 }
 
-export function toTimeString(value: Date): string {
+function toTimeString(value: Date): string {
     return lightFormat(value, TIME_PATTERN)
 }
 

@@ -1,3 +1,7 @@
+export function getFileName(path: string): string {
+    return path.slice(path.lastIndexOf('/') + 1)
+}
+
 /** Replaces the characters that a path or a file URI would misread. */
 export function toSafeFileName(fileName: string): string {
     return fileName.replace(/[\\/:*?"<>|#%[\]{}^`]/g, '_').replace(/^\./, '_')

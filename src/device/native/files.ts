@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto'
 import { Directory, File, Paths } from 'expo-file-system'
 
-import { getFilename } from '../../utils/paths'
+import { getFileName } from '../../utils/fileNames'
 import type { DownloadRequest, FilesAdapter } from '../files'
 
 export function getDocumentFile(path: string): File {
@@ -82,7 +82,7 @@ export const nativeFiles: FilesAdapter = {
         // React Native's XMLHttpRequest streams this kind of part from disk; the DOM types lack it.
         const part: unknown = {
             uri: getDocumentFile(path).uri,
-            name: getFilename(path),
+            name: getFileName(path),
             type: mimeType,
         }
         form.append(fieldName, part as Blob)

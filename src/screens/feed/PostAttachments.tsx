@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
-import type { MediaFile, Post } from '../../api/generated'
+import type { Post } from '../../api/generated'
 import { ListCard } from '../../components/Card'
 import { DocumentRow } from '../../components/DocumentRow'
 import { SectionHeader } from '../../components/SectionHeader'
-import type { RemoteFile } from '../../services/documentCache'
-
-export function toRemoteFile({ id, ...file }: MediaFile): RemoteFile {
-    return { ...file, file_id: id }
-}
+import { toRemoteFile } from '../../services/documentCache'
 
 export function PostAttachments({
     post,

@@ -11,9 +11,8 @@ import { useValidatedForm } from '../../components/form/useValidatedForm'
 import { IconText } from '../../components/IconText'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import { useEmployeeOptions } from '../../hooks/useOptions'
-import type { RemoteFile } from '../../services/documentCache'
+import { toRemoteFile, type RemoteFile } from '../../services/documentCache'
 import { ScanField } from './ScanField'
-import { toRemoteFile } from './toRemoteFile'
 
 const licenceSchema = z.object({
     user_id: z.string().min(1),

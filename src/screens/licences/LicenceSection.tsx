@@ -10,8 +10,8 @@ import { ListRow } from '../../components/ListRow'
 import { QueryState } from '../../components/QueryState'
 import { SectionHeader } from '../../components/SectionHeader'
 import { useIsAdmin } from '../../hooks/useIsAdmin'
+import { toRemoteFile } from '../../services/documentCache'
 import { LicenceRow } from './LicenceRow'
-import { toRemoteFile } from './toRemoteFile'
 
 interface LicenceSectionProps {
     readonly userId: string

@@ -14,8 +14,7 @@ import { IconButton } from '../../components/IconButton'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { useDocumentUpload } from '../../hooks/useDocumentUpload'
 import { usePhotoUpload } from '../../hooks/usePhotoUpload'
-import type { RemoteFile } from '../../services/documentCache'
-import { toRemoteFile } from './toRemoteFile'
+import { toRemoteFile, type RemoteFile } from '../../services/documentCache'
 
 /** Holds an uploaded RemoteFile, or null. */
 export function ScanField<Values extends FieldValues>(

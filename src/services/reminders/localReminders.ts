@@ -3,7 +3,7 @@ import { i18n } from '../../i18n/i18n'
 import type { ClockState } from '../../store/clockState'
 
 /** iOS keeps 64 pending notifications. The server sends the reminders past this limit. */
-export const MAX_LOCAL_REMINDER_COUNT = 60
+const MAX_LOCAL_REMINDER_COUNT = 60
 
 type OpenEntry = Pick<ClockState, 'start' | 'shift_id'>
 

@@ -27,11 +27,7 @@ import {
     FakeSignaturePad,
 } from './views'
 
-export {
-    FAKE_PHOTO,
-    FAKE_PICKED_COORDINATES,
-    FAKE_SIGNATURE_BASE64,
-} from './views'
+export { FAKE_PHOTO, FAKE_PICKED_COORDINATES } from './views'
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>
 

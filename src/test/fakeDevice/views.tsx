@@ -12,7 +12,7 @@ export const FAKE_PHOTO = {
     width: 3000,
     height: 4000,
 }
-export const FAKE_SIGNATURE_BASE64 = 'c2lnbmF0dXJl'
+const FAKE_SIGNATURE_BASE64 = 'c2lnbmF0dXJl'
 export const FAKE_PICKED_COORDINATES = { lat: 60.001, lng: 10.002 }
 
 function useMountEffect(callback: () => void) {
