@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { ListCard } from '../../components/Card'
 import { IconAvatar } from '../../components/IconAvatar'
 import { ListRow } from '../../components/ListRow'
+import { LocationConsentSheet } from '../../components/LocationConsent'
 import { SectionHeader } from '../../components/SectionHeader'
 import { useDevice } from '../../context/DeviceProvider'
 import type { LocationAccess } from '../../device/location'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
-import { LocationConsentSheet } from '../tracking/LocationConsent'
 import { usePermissions } from './usePermissions'
 
 const ROWS = [

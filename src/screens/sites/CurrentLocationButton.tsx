@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '../../components/Button'
+import { LocationConsentSheet } from '../../components/LocationConsent'
 import { useDevice } from '../../context/DeviceProvider'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import type { Coordinates } from '../../device/types'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { acquireLocationFix } from '../../services/locationFix'
-import { LocationConsentSheet } from '../tracking/LocationConsent'
 
 interface CurrentLocationButtonProps {
     readonly onLocate: (coordinates: Coordinates) => void

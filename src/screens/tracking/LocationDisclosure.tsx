@@ -4,8 +4,11 @@ import { styled } from 'styled-components/native'
 
 import { IconAvatar } from '../../components/IconAvatar'
 import { Column } from '../../components/layout'
+import {
+    LocationConsent,
+    type LocationConsentProps,
+} from '../../components/LocationConsent'
 import { ScrollContent } from '../../components/ScrollContent'
-import { LocationConsent, type LocationConsentProps } from './LocationConsent'
 
 /** A screen body that precedes the system's first location prompt. */
 export default function LocationDisclosure(props: LocationConsentProps) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { styled } from 'styled-components/native'
 
+import { LocationConsentSheet } from '../../components/LocationConsent'
 import { Notice } from '../../components/Notice'
 import { SecondaryText } from '../../components/typography'
 import { useDevice } from '../../context/DeviceProvider'
@@ -13,7 +14,6 @@ import { selectIsOpenEntryTracked } from '../../services/tracking/recordReadings
 import { selectClockState } from '../../store/clockState'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { selectTracking, type TrackingProblem } from '../../store/tracking'
-import { LocationConsentSheet } from './LocationConsent'
 
 const REMEDIES = {
     undetermined: 'allow',

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '../../components/Button'
-import { ListCard } from '../../components/Card'
-import { IconAvatar } from '../../components/IconAvatar'
-import { ListRow } from '../../components/ListRow'
-import { Sheet } from '../../components/Sheet'
-import { useDevice } from '../../context/DeviceProvider'
-import { useAsyncAction } from '../../hooks/useAsyncAction'
-import { useAppDispatch } from '../../store/hooks'
-import { disclosureAccepted } from '../../store/tracking'
+import { useDevice } from '../context/DeviceProvider'
+import { useAsyncAction } from '../hooks/useAsyncAction'
+import { useAppDispatch } from '../store/hooks'
+import { disclosureAccepted } from '../store/tracking'
+import { Button } from './Button'
+import { ListCard } from './Card'
+import { IconAvatar } from './IconAvatar'
+import { ListRow } from './ListRow'
+import { Sheet } from './Sheet'
 
 const FACTS = [
     { key: 'what', icon: 'crosshairs-gps' },
