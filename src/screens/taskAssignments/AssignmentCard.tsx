@@ -16,16 +16,17 @@ interface AssignmentCardProps {
 export function AssignmentCard({ assignment }: AssignmentCardProps) {
     const { t } = useTranslation()
     const { audience, dates } = useAssignmentText(assignment)
-    const { description, checklist } = assignment
+    const { title, description, checklist } = assignment
 
     return (
         <Card>
             <Row>
                 <Fill>
-                    <Text variant="titleMedium">{audience}</Text>
+                    <Text variant="titleMedium">{title}</Text>
                 </Fill>
                 <AssignmentStatusChip assignment={assignment} />
             </Row>
+            <IconText icon="account-multiple-outline" text={audience} />
             <TaskFacts task={assignment} />
             <WrappingRow>
                 <IconText icon="calendar-today" text={dates} />

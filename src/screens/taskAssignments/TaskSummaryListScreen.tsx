@@ -6,8 +6,10 @@ import { CardList } from '../../components/CardList'
 import { EmptyState } from '../../components/EmptyState'
 import { QueryState } from '../../components/QueryState'
 import { Screen } from '../../components/Screen'
+import { SectionHeader } from '../../components/SectionHeader'
 import { usePagedList } from '../../hooks/usePagedList'
-import { TaskSummaryRow } from './TaskSummaryRow'
+import { useTaskText } from '../tasks/useTaskText'
+import { DayTaskRow, TaskSummaryRow } from './TaskSummaryRow'
 
 type Filters = Omit<ListTaskItemSummariesApiArg, 'cursor' | 'pageSize'>
 
@@ -15,6 +17,9 @@ export default function TaskSummaryListScreen() {
     const { t } = useTranslation()
     const filters = useLocalSearchParams<Filters>()
     const summariesQuery = usePagedList('listTaskItemSummaries', filters)
+    const { describeDay } = useTaskText()
+    const { startDate: date } = filters
+    const ItemRow = date ? DayTaskRow : TaskSummaryRow
 
     return (
         <Screen
@@ -27,10 +32,19 @@ export default function TaskSummaryListScreen() {
             <QueryState query={summariesQuery}>
                 {(taskItems) => (
                     <CardList
+                        header={
+                            date ? (
+                                <SectionHeader
+                                    title={t('tasks.dueOn', {
+                                        day: describeDay(date),
+                                    })}
+                                />
+                            ) : undefined
+                        }
                         items={taskItems}
                         getKey={(taskItem) => taskItem.id}
                         renderItem={(taskItem) => (
-                            <TaskSummaryRow taskItem={taskItem} />
+                            <ItemRow taskItem={taskItem} />
                         )}
                         emptyState={
                             <EmptyState

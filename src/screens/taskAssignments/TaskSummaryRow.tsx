@@ -81,6 +81,23 @@ export function TaskSummaryRow({ taskItem }: TaskItemProps) {
     )
 }
 
+/** A task item in a list of one day's tasks. */
+export function DayTaskRow({ taskItem }: TaskItemProps) {
+    const { describeProgress } = useTaskText()
+    const { assignee_name, title, status } = taskItem
+
+    return (
+        <PersonTaskRow
+            taskItem={taskItem}
+            title={assignee_name}
+            details={[
+                title,
+                status === 'todo' ? describeProgress(taskItem) : null,
+            ]}
+        />
+    )
+}
+
 /** A task item in a list of one assignment's people. */
 export function AssigneeRow({ taskItem }: TaskItemProps) {
     const { describeInstant, describeProgress } = useTaskText()
