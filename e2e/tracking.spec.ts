@@ -1,8 +1,9 @@
-import { subMinutes } from 'date-fns'
+import { addSeconds, subMinutes } from 'date-fns'
 
 import { clockInThroughApi } from './support/clockEvents'
 import { pressButton } from './support/clockFlow'
 import { expect, test } from './support/fixtures'
+import { setPhoneTime } from './support/phoneClock'
 import {
     emitBackgroundReading,
     getOutput,
@@ -56,6 +57,7 @@ test('a break pauses sampling, and its end sends a sample at once', async ({
     await expect
         .poll(() => getOutput(page))
         .toMatchObject({ isTracking: false })
+    await setPhoneTime(page, addSeconds(Date.now(), 5))
     await page.getByRole('button', { name: 'End break' }).click()
 
     await expect

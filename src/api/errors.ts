@@ -12,7 +12,11 @@ const errorBodySchema = z.object({
     ),
 })
 
-const apiErrorSchema = errorBodySchema.extend({ status: z.number().nullable() })
+const apiErrorSchema = errorBodySchema.extend({
+    status: z.number().nullable(),
+    /** The status of a response whose body is not the API's: a captive portal's or a reverse proxy's. */
+    proxyStatus: z.number().optional(),
+})
 
 /** `status` is null when the API did not answer: no response, a timeout or a captive portal. */
 export type ApiError = z.infer<typeof apiErrorSchema>
@@ -24,9 +28,18 @@ export function parseErrorResponse(status: number, body: unknown): ApiError {
     if (errorBody) {
         return { status, errors: errorBody.errors }
     }
-    // A reverse proxy reports an outage in HTML. Any other foreign body is a captive
+    if (status === 413) {
+        const detail = i18n.t('sync.errors.tooLarge')
+        return {
+            status,
+            errors: [{ code: 'request_too_large', detail, attr: null }],
+        }
+    }
+    // A reverse proxy reports an outage in HTML. Any other foreign body can be a captive
     // portal's, whose 401 or 403 must neither end the session nor fail a queue item.
-    return status >= 500 ? { status, errors: [] } : UNREACHABLE_ERROR
+    return status >= 500
+        ? { status, errors: [] }
+        : { ...UNREACHABLE_ERROR, proxyStatus: status }
 }
 
 export function isApiError(error: unknown): error is ApiError {

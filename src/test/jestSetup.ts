@@ -4,6 +4,15 @@ import 'react-native-gesture-handler/jestSetup'
 
 import { runCleanups } from './cleanup'
 
+// expo-router/testing-library sets these two mocks too, but only for modules imported after it.
+jest.mock('react-native-worklets', () =>
+    jest.requireActual('react-native-worklets/src/mock'),
+)
+
+jest.mock('react-native-reanimated', () =>
+    jest.requireActual('react-native-reanimated/mock'),
+)
+
 jest.mock('react-native-keyboard-controller', () =>
     jest.requireActual('react-native-keyboard-controller/jest'),
 )
@@ -29,5 +38,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 afterEach(async () => {
     await runCleanups()
+    // Fake timers also hold queueMicrotask callbacks, and useRealTimers drops them. React
+    // schedules no further microtask until its pending one has run, so the next test would hang.
+    const hasFakeTimers = 'clock' in setTimeout
+    if (hasFakeTimers) {
+        jest.runAllTicks()
+    }
     jest.useRealTimers()
 })

@@ -11,7 +11,10 @@ import { goBack } from '../navigation/goBack'
 import { Screen } from '../Screen'
 import { ScrollContent } from '../ScrollContent'
 import { SubmitButton } from './SubmitButton'
-import { useDiscardConfirmation } from './useDiscardConfirmation'
+import {
+    useDiscardConfirmation,
+    type DiscardTexts,
+} from './useDiscardConfirmation'
 import { useFormSubmission } from './useFormSubmission'
 
 interface FormScreenProps<Values extends FieldValues, Result> {
@@ -21,6 +24,8 @@ interface FormScreenProps<Values extends FieldValues, Result> {
     readonly actions?: ReactNode
     /** Set when the values are stored as a draft, so that leaving loses nothing. */
     readonly hasDraft?: boolean
+    /** Set when leaving loses more than the values. This dialog then opens even if no field changed. */
+    readonly leaveWarning?: DiscardTexts
     readonly children: ReactNode
     /** A rejection is shown at its field, or above the submit button. */
     readonly onSubmit: (values: Values) => Promise<Result>
@@ -34,12 +39,13 @@ export function FormScreen<Values extends FieldValues, Result>({
     submitLabel,
     actions,
     hasDraft = false,
+    leaveWarning,
     children,
     onSubmit,
     onSuccess = goBack,
 }: FormScreenProps<Values, Result>) {
     const { t } = useTranslation()
-    const requestConfirmation = useDiscardConfirmation()
+    const requestConfirmation = useDiscardConfirmation(leaveWarning)
     const { isDirty } = useFormState({ control: form.control })
     const [isLeaving, setIsLeaving] = useState(false)
 
@@ -51,8 +57,9 @@ export function FormScreen<Values extends FieldValues, Result>({
         }
     }
 
+    const hasUnsavedData = leaveWarning !== undefined || (isDirty && !hasDraft)
     const disablePrevention = usePreventRemove(
-        isDirty && !hasDraft && !isLeaving,
+        hasUnsavedData && !isLeaving,
         ({ repeat }) => void confirmDiscard(repeat),
     )
 

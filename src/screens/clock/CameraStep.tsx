@@ -12,6 +12,7 @@ import { OpenTasksPrompt } from '../tasks/OpenTasksPrompt'
 import { CameraBackground, CameraOverlay } from './CameraOverlay'
 import { LocationChip } from './LocationChip'
 import { ShutterButton } from './ShutterButton'
+import { useCloseWhenStale } from './useCloseWhenStale'
 import { useLocationFix } from './useLocationFix'
 
 interface CameraStepProps {
@@ -37,6 +38,7 @@ export function CameraStep({
         'starting' | 'ready' | 'failed'
     >('starting')
     const [hasSaveFailed, setHasSaveFailed] = useState(false)
+    useCloseWhenStale()
 
     const takePhoto = async () => {
         const at = new Date().toISOString()

@@ -18,6 +18,7 @@ import { CameraStep } from './CameraStep'
 import { ConfirmationStep } from './ConfirmationStep'
 import { OutsideFenceSheet } from './OutsideFenceSheet'
 import { SiteFormStep } from './SiteFormStep'
+import { useUnsavedEventNotification } from './useUnsavedEventNotification'
 
 type Step =
     | { readonly name: 'camera' }
@@ -58,6 +59,11 @@ export function CaptureFlow({ fields, siteName }: CaptureFlowProps) {
     const [attemptNumber, setAttemptNumber] = useState(1)
     // Someone who reports an earlier finish is not expected to be on site.
     const geofenceSite = fields.reported_end ? undefined : site
+    useUnsavedEventNotification(fields.type, {
+        isAwaitingAnswer:
+            step.name === 'outsideFence' || step.name === 'siteForm',
+        isSaved: step.name === 'confirmation',
+    })
 
     // A new fix needs a new photo too, because both must be from the event's time.
     const restartCamera = () => {

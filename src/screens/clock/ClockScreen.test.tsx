@@ -13,6 +13,7 @@ import {
 import { buildOpenTimeEntry } from '../../test/builders/timeEntries'
 import { buildPage, FakeApi } from '../../test/fakeApi'
 import { createFakeDevice, type FakeDevice } from '../../test/fakeDevice'
+import { pressControl } from '../../test/interactions'
 import { renderScreen } from '../../test/renderScreen'
 import ClockScreen from './ClockScreen'
 
@@ -33,10 +34,6 @@ function createDevice(location: Partial<FakeDevice['location']>) {
     return device
 }
 
-async function pressButton(name: string | RegExp) {
-    await userEvent.press(await screen.findByRole('button', { name }))
-}
-
 async function waitForSavedEvent(store: AppStore) {
     await screen.findByRole('heading', { name: /^You are clocked/ })
     return selectQueueItems(store.getState())[0]?.payload
@@ -52,7 +49,7 @@ describe('clocking in', () => {
             api: createApi(),
         })
 
-        await pressButton('Take photo')
+        await pressControl('Take photo')
 
         expect(await waitForSavedEvent(store)).toMatchObject({
             type: 'in',
@@ -68,11 +65,9 @@ describe('clocking in', () => {
             api: createApi().on('GET /shifts', buildPage([])),
         })
 
-        await pressButton(/Level 4 fit-out/)
-        await userEvent.press(
-            await screen.findByRole('radio', { name: /Framing/ }),
-        )
-        await pressButton('Take photo')
+        await pressControl(/Level 4 fit-out/)
+        await pressControl(/Framing/, 'radio')
+        await pressControl('Take photo')
 
         expect(await waitForSavedEvent(store)).toMatchObject({
             job_id: 'job-1',
@@ -95,9 +90,9 @@ describe('clocking in', () => {
             .on('GET /forms', buildPage([buildForm({ fields })]))
         const { store } = await renderScreen(<ClockScreen />, { api })
 
-        await pressButton('Take photo')
+        await pressControl('Take photo')
         await userEvent.type(await screen.findByLabelText(/Gate number/), '0')
-        await pressButton('Finish clocking in')
+        await pressControl('Finish clocking in')
 
         expect(await waitForSavedEvent(store)).toMatchObject({
             form_version_id: 'form-version-1',
@@ -114,7 +109,7 @@ describe('clocking in', () => {
             new Error('disk full'),
         )
 
-        await pressButton('Take photo')
+        await pressControl('Take photo')
 
         expect(
             await screen.findByText(/You are not clocked in/),
@@ -129,7 +124,7 @@ describe('the location fix', () => {
             device: createDevice({ position: null }),
         })
 
-        await pressButton('Take photo')
+        await pressControl('Take photo')
         await act(() => jest.advanceTimersByTimeAsync(20_000))
 
         expect(await waitForSavedEvent(store)).toMatchObject({
@@ -147,7 +142,7 @@ describe('the location fix', () => {
         await act(() => jest.advanceTimersByTimeAsync(61_000))
         device.location.position = POSITION_500_M_NORTH
 
-        await pressButton('Take photo')
+        await pressControl('Take photo')
 
         expect(
             await screen.findByText('You are outside the site'),
@@ -161,7 +156,7 @@ describe('outside the geofence', () => {
             api: createApi(),
             device: createDevice({ position: POSITION_500_M_NORTH }),
         })
-        await pressButton('Take photo')
+        await pressControl('Take photo')
         await screen.findByText('About 500 m from Harbour Tower')
         return view
     }
@@ -179,7 +174,7 @@ describe('outside the geofence', () => {
             screen.getByLabelText('Add a note (optional)'),
             'At the depot',
         )
-        await pressButton('Clock in anyway')
+        await pressControl('Clock in anyway')
 
         expect(await waitForSavedEvent(store)).toMatchObject({
             ...POSITION_500_M_NORTH,
@@ -191,8 +186,8 @@ describe('outside the geofence', () => {
         const { store, device } = await takePhotoOutside()
         device.location.position = { lat: 60, lng: 10 }
 
-        await pressButton('Check my location again')
-        await pressButton('Take photo')
+        await pressControl('Check my location again')
+        await pressControl('Take photo')
 
         expect(await waitForSavedEvent(store)).toMatchObject({
             lat: 60,
@@ -226,7 +221,7 @@ describe('missing access', () => {
         device.camera.permission = 'denied'
         await renderScreen(<ClockScreen />, { api: createApi(), device })
 
-        await pressButton('Open settings')
+        await pressControl('Open settings')
 
         expect(device.system.openSettings).toHaveBeenCalledTimes(1)
     })
@@ -261,7 +256,7 @@ describe('clocking out', () => {
     it('names the clock-in', async () => {
         const { store } = await renderClockedIn('2026-12-07T17:05:00Z')
 
-        await pressButton('Take photo')
+        await pressControl('Take photo')
 
         expect(await waitForSavedEvent(store)).toMatchObject({
             type: 'out',
@@ -272,7 +267,7 @@ describe('clocking out', () => {
     it('confirms the time worked', async () => {
         await renderClockedIn('2026-12-07T17:05:00Z')
 
-        await pressButton('Take photo')
+        await pressControl('Take photo')
 
         expect(await screen.findByText('You worked 8:05')).toBeOnTheScreen()
     })
@@ -282,8 +277,8 @@ describe('clocking out', () => {
         device.location.position = POSITION_500_M_NORTH
 
         await userEvent.type(screen.getByLabelText('Reason'), 'Flat battery')
-        await pressButton('Continue')
-        await pressButton('Take photo')
+        await pressControl('Continue')
+        await pressControl('Take photo')
 
         expect(await waitForSavedEvent(store)).toMatchObject({
             reported_end: '2026-12-07T17:00:00.000Z',
@@ -294,8 +289,8 @@ describe('clocking out', () => {
     it('reports no earlier end for someone who is finishing now', async () => {
         const { store } = await renderClockedIn('2026-12-08T08:00:00Z')
 
-        await pressButton('I am finishing now')
-        await pressButton('Take photo')
+        await pressControl('I am finishing now')
+        await pressControl('Take photo')
 
         expect(await waitForSavedEvent(store)).not.toHaveProperty(
             'reported_end',

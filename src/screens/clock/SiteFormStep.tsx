@@ -19,7 +19,7 @@ interface SiteFormStepProps {
 export function SiteFormStep({ siteForm, event, onSaved }: SiteFormStepProps) {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
-    const { formatTime } = useFormatters()
+    const { formatDateTime } = useFormatters()
     const form = useClockForm(siteForm.fields)
 
     return (
@@ -27,6 +27,12 @@ export function SiteFormStep({ siteForm, event, onSaved }: SiteFormStepProps) {
             title={siteForm.name}
             form={form}
             submitLabel={t('home.form.submit')}
+            leaveWarning={{
+                title: t('home.in.unsaved'),
+                message: t('home.form.leaveMessage'),
+                confirmLabel: t('home.form.leave'),
+                cancelLabel: t('home.form.stay'),
+            }}
             onSubmit={(values) => {
                 const { form_answers, files } = buildFormResult(
                     siteForm.fields,
@@ -44,10 +50,10 @@ export function SiteFormStep({ siteForm, event, onSaved }: SiteFormStepProps) {
             onSuccess={onSaved}
         >
             <Notice
-                tone="secondary"
+                tone="warning"
                 icon="clipboard-text-outline"
                 message={t('home.form.explanation', {
-                    time: formatTime(event.capture.at),
+                    time: formatDateTime(event.capture.at),
                 })}
             />
             <ClockFormFields control={form.control} fields={siteForm.fields} />

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react'
 
 import { useDevice } from '../../context/DeviceProvider'
+import type { LifecycleAdapter } from '../../device/lifecycle'
 import type { LocationAdapter } from '../../device/location'
 import {
     acquireLocationFix,
@@ -29,9 +30,26 @@ function isRecent(attempt: FixAttempt): boolean {
     return Date.now() - attempt.startedAt <= MAX_ATTEMPT_AGE_MS
 }
 
+/** The watcher and its timeout pause in the background, so waiting there would leave the event unsaved. */
+function waitWhileInForeground(
+    attempt: FixAttempt,
+    lifecycle: LifecycleAdapter,
+): Promise<LocationFix | null> {
+    return new Promise((resolve) => {
+        const removeListener = lifecycle.addForegroundListener(
+            (isForeground) => {
+                if (!isForeground) {
+                    resolve(null)
+                }
+            },
+        )
+        void attempt.result.then(resolve).finally(removeListener)
+    })
+}
+
 /** Starts a location fix on mount. `fix` is undefined while it runs, and null when none arrived. */
 export function useLocationFix() {
-    const { location } = useDevice()
+    const { lifecycle, location } = useDevice()
     const [fix, setFix] = useState<LocationFix | null>()
     const attemptRef = useRef<FixAttempt>(null)
 
@@ -48,7 +66,7 @@ export function useLocationFix() {
             attemptRef.current = startAttempt(location)
             void attemptRef.current.result.then(setFix)
         }
-        return attemptRef.current.result
+        return waitWhileInForeground(attemptRef.current, lifecycle)
     }
 
     return { fix, waitForFix }

@@ -41,7 +41,7 @@ function listJobOptions(job: JobWithTasks, noTaskLabel: string) {
     ]
 }
 
-function hasJustEndedBreak({ start, activityStart }: ClockState): boolean {
+function hasJustToggledBreak({ start, activityStart }: ClockState): boolean {
     return (
         activityStart !== start &&
         Math.abs(Date.now() - Date.parse(activityStart)) <
@@ -68,15 +68,17 @@ export function ActivityButtons({ clockState }: ActivityButtonsProps) {
         },
     ).run
 
-    const startBreak = () => {
-        // This button replaces End break, so a double tap there would start another unpaid break.
-        if (!hasJustEndedBreak(clockState)) {
+    const toggleBreak = () => {
+        // Start break and End break replace each other, so a double tap would undo the first tap.
+        if (hasJustToggledBreak(clockState)) {
+            return
+        }
+        if (clockState.isOnBreak) {
+            recordActivity({ kind: 'work' }, t('home.activity.breakEnded'))
+        } else {
             recordActivity({ kind: 'break' }, t('home.activity.breakStarted'))
         }
     }
-
-    const endBreak = () =>
-        recordActivity({ kind: 'work' }, t('home.activity.breakEnded'))
 
     const switchTask = (value: string | null) => {
         const option = options.find((candidate) => candidate.value === value)
@@ -94,7 +96,7 @@ export function ActivityButtons({ clockState }: ActivityButtonsProps) {
             <ClockButton
                 icon="play-outline"
                 label={t('home.activity.endBreak')}
-                onPress={endBreak}
+                onPress={toggleBreak}
             />
         )
     }
@@ -105,7 +107,7 @@ export function ActivityButtons({ clockState }: ActivityButtonsProps) {
                     compact
                     mode="contained-tonal"
                     icon="coffee-outline"
-                    onPress={startBreak}
+                    onPress={toggleBreak}
                 >
                     {t('home.activity.startBreak')}
                 </Button>

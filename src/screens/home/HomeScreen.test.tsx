@@ -142,6 +142,19 @@ describe('clocked in with no signal', () => {
         expect(screen.queryByText('On break')).not.toBeOnTheScreen()
     })
 
+    it('does not end the break on a double tap of Start break', async () => {
+        await renderOfflineHome('2026-12-07T12:00:00Z', CLOCK_IN)
+
+        await userEvent.press(
+            screen.getByRole('button', { name: 'Start break' }),
+        )
+        await userEvent.press(
+            await screen.findByRole('button', { name: 'End break' }),
+        )
+
+        expect(screen.getByText('On break')).toBeOnTheScreen()
+    })
+
     it('switches task', async () => {
         await renderOfflineHome('2026-12-07T10:00:00Z', CLOCK_IN)
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '../../components/Button'
@@ -8,13 +7,9 @@ import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { useFormatters } from '../../hooks/useFormatters'
 import { discardFailedItems } from '../../services/syncQueue/failedItems'
 import { useAppStore } from '../../store/hooks'
-import type { ClockEventPayload } from '../../store/syncQueue/kinds/clocking'
-import {
-    selectQueueItems,
-    type QueueItemGroup,
-} from '../../store/syncQueue/selectors'
+import type { QueueItemGroup } from '../../store/syncQueue/selectors'
 import { describeQueueGroup } from './describeQueueGroup'
-import { buildManualEntryParams } from './manualEntryParams'
+import { RecoverHoursAction } from './RecoverHoursAction'
 
 interface FailedGroupActionsProps {
     readonly group: QueueItemGroup
@@ -39,26 +34,10 @@ export function FailedGroupActions({ group }: FailedGroupActionsProps) {
         }
     })
 
-    const openManualEntry = (event: ClockEventPayload) => {
-        const params = buildManualEntryParams(
-            event,
-            selectQueueItems(store.getState()),
-        )
-        router.navigate({
-            pathname: '/time-entries/new',
-            params: { ...params, user_id: firstItem.ownerId },
-        })
-    }
-
     return (
         <WrappingRow>
             {firstItem.kind === 'clockEvent' && (
-                <Button
-                    mode="contained-tonal"
-                    onPress={() => openManualEntry(firstItem.payload)}
-                >
-                    {t('sync.addByHand')}
-                </Button>
+                <RecoverHoursAction item={firstItem} />
             )}
             <Button isDestructive onPress={discardGroup.run}>
                 {t('common.discard')}

@@ -1,15 +1,20 @@
 import assert from 'node:assert'
 
-import { expect, it } from '@jest/globals'
+import { describe, expect, it } from '@jest/globals'
 import { act, screen, userEvent, within } from '@testing-library/react-native'
 
+import type { TimeEntry } from '../../api/generated'
 import type { NewQueueItem } from '../../services/syncQueue/enqueueItem'
 import {
     buildActivityItem,
     buildClockInItem,
     buildClockOutItem,
 } from '../../test/builders/queueItems'
-import { buildErrorResponse, FakeApi } from '../../test/fakeApi'
+import {
+    buildOpenTimeEntry,
+    buildTimeEntry,
+} from '../../test/builders/timeEntries'
+import { buildErrorResponse, buildPage, FakeApi } from '../../test/fakeApi'
 import { renderScreen } from '../../test/renderScreen'
 import { echoRecord, enqueueAndFlush } from '../../test/syncQueue'
 import SyncScreen from './SyncScreen'
@@ -99,5 +104,34 @@ it('prefills a manual entry from the refused events', async () => {
             break_minutes: '30',
             in_event_id: 'in-1',
         },
+    })
+})
+
+describe('a failed clock-out whose clock-in was accepted', () => {
+    async function renderWithEntry(entry: TimeEntry) {
+        const api = new FakeApi()
+            .on('GET /time-entries', buildPage([entry]))
+            .on('POST /clock-events', buildErrorResponse(400))
+        const view = await renderScreen(<SyncScreen />, { api })
+        await act(() => enqueueAndFlush(view.store, buildClockOutItem()))
+        return view
+    }
+
+    it('says that the user is still clocked in', async () => {
+        await renderWithEntry(buildOpenTimeEntry({ in_event_id: 'in-1' }))
+
+        expect(screen.getByText(/^You are still clocked in/)).toBeOnTheScreen()
+    })
+
+    it('links to the entry once it is closed', async () => {
+        const { getRoute } = await renderWithEntry(
+            buildTimeEntry({ id: 'entry-1', in_event_id: 'in-1' }),
+        )
+
+        await userEvent.press(
+            screen.getByRole('button', { name: 'Check my hours' }),
+        )
+
+        expect(getRoute().pathname).toBe('/time-entries/entry-1')
     })
 })

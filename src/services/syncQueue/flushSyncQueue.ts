@@ -16,6 +16,7 @@ import {
 } from '../../store/syncQueue/slice'
 import type { AppThunk, RootState } from '../../store/types'
 import { removeQueueItems, updateQueueItems } from './queueStorage'
+import { notifyOfRefusal } from './refusalNotification'
 import { sendBatch, sendFile, type SendOutcome } from './sendBatch'
 
 export function selectNeedsFlush(state: RootState): boolean {
@@ -80,6 +81,7 @@ function sendNextRequest(
 
         if (outcome.type === 'refused') {
             await dispatch(markFailed(batch, outcome.failure))
+            notifyOfRefusal(context.device, firstItem, outcome.failure)
         } else if (outcome.type === 'accepted' && file) {
             await dispatch(markUploaded(firstItem, file))
         } else if (outcome.type === 'accepted') {

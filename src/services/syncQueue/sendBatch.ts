@@ -28,19 +28,42 @@ function hasSameId(body: unknown, { id }: { readonly id: string }): boolean {
     return recordSchema.safeParse(body).data?.id === id
 }
 
-function classifyError(error: ApiError): SendOutcome {
-    const { status } = error
+function isRefusalStatus(status: number): boolean {
+    return (
+        status >= 400 &&
+        status < 500 &&
+        !RETRYABLE_CLIENT_STATUSES.includes(status)
+    )
+}
+
+async function isApiReachable(context: RequestContext): Promise<boolean> {
+    const { data } = await sendRequest({ url: '/health' }, context)
+    // The route answers 204, which has no body.
+    return data === null
+}
+
+async function classifyError(
+    error: ApiError,
+    context: RequestContext,
+): Promise<SendOutcome> {
+    const { status, proxyStatus } = error
+    if (status !== null && isRefusalStatus(status)) {
+        return {
+            type: 'refused',
+            failure: { message: getErrorMessage(error), status },
+        }
+    }
+    // A captive portal intercepts every request. A proxy that refuses only
+    // this one will refuse each retry too, which would block the queue forever.
     if (
-        status === null ||
-        status >= 500 ||
-        RETRYABLE_CLIENT_STATUSES.includes(status)
+        proxyStatus !== undefined &&
+        isRefusalStatus(proxyStatus) &&
+        (await isApiReachable(context))
     ) {
-        return { type: 'retryLater' }
+        const message = i18n.t('sync.errors.blocked', { status: proxyStatus })
+        return { type: 'refused', failure: { message, status: null } }
     }
-    return {
-        type: 'refused',
-        failure: { message: getErrorMessage(error), status },
-    }
+    return { type: 'retryLater' }
 }
 
 export async function sendFile(
@@ -59,7 +82,7 @@ export async function sendFile(
     }
     const { data, error } = await uploadFile(file, context)
     if (error) {
-        return classifyError(error)
+        return classifyError(error, context)
     }
     return { type: hasSameId(data, file) ? 'accepted' : 'retryLater' }
 }
@@ -83,7 +106,7 @@ export async function sendBatch<Name extends QueueKindName>(
         context,
     )
     if (error) {
-        return classifyError(error)
+        return classifyError(error, context)
     }
     const isConfirmed = payloads.every((payload) =>
         isExpectedResponse(data, payload),

@@ -19,7 +19,7 @@ export type SyncState = 'pending' | 'failed' | 'synced'
 export interface QueueFailure {
     /** Why the item failed, in the user's words. */
     readonly message: string
-    /** Null when the item failed on the phone, without a request. */
+    /** Null when the item failed without reaching the API. */
     readonly status: number | null
 }
 

@@ -2,6 +2,7 @@ export const home = {
     incident: 'Incident',
     dailyReport: 'Daily report',
     chooseAnotherJob: 'Choose another job',
+    openToFinish: 'Open Shiftpin to finish.',
     status: {
         clockedOut: 'Clocked out',
         clockedIn: 'Clocked in',
@@ -38,8 +39,9 @@ export const home = {
         title: 'Clock in',
         takePhoto: 'Take your photo to clock in',
         outsideExplanation:
-            'You can still clock in. Your manager will be told where you were.',
+            'You are not clocked in yet. If you clock in here, your manager will be told where you were.',
         anyway: 'Clock in anyway',
+        unsaved: 'You are not clocked in yet',
         confirmed: 'You are clocked in',
         saveFailed:
             'You are not clocked in. Check that your phone has free space, then take the photo again.',
@@ -49,8 +51,9 @@ export const home = {
         title: 'Clock out',
         takePhoto: 'Take your photo to clock out',
         outsideExplanation:
-            'You can still clock out. Your manager will be told where you were.',
+            'You are not clocked out yet. If you clock out here, your manager will be told where you were.',
         anyway: 'Clock out anyway',
+        unsaved: 'You are not clocked out yet',
         confirmed: 'You are clocked out',
         saveFailed:
             'You are not clocked out. Check that your phone has free space, then take the photo again.',
@@ -87,8 +90,11 @@ export const home = {
     },
     form: {
         explanation:
-            'Answer these to finish clocking in. Your time counts from {{time}}.',
+            'You are not clocked in yet. Once you answer these, your time counts from {{time}}.',
         submit: 'Finish clocking in',
+        leaveMessage: 'If you leave now, your time will not be counted.',
+        leave: 'Leave anyway',
+        stay: 'Keep answering',
     },
     confirmation: {
         photo: 'Your photo',

@@ -1,5 +1,4 @@
 import { alerts } from './alerts'
-import { clock } from './clock'
 import { common } from './common'
 import { company } from './company'
 import { dashboard } from './dashboard'
@@ -29,7 +28,6 @@ import { tracking } from './tracking'
 
 export const en = {
     alerts,
-    clock,
     common,
     company,
     dashboard,

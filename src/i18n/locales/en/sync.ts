@@ -3,6 +3,13 @@ export const sync = {
     view: 'View',
     sendNow: 'Send now',
     addByHand: 'Add hours by hand',
+    checkHours: 'Check my hours',
+    stillClockedIn:
+        'You are still clocked in. Retry, or clock out again and then correct your finish time.',
+    refused: {
+        in: 'Your clock-in was not accepted',
+        out: 'Your clock-out was not accepted',
+    },
     share: 'Share as text',
     shareHeading: 'Not yet sent from Shiftpin: {{name}}, {{company}}',
     finishedAt: 'Finished {{time}}',
@@ -54,6 +61,10 @@ export const sync = {
         server: 'The server has a problem. Try again in a moment.',
         unexpected:
             'Something went wrong. Check that your phone has free space, then try again.',
+        tooLarge:
+            'This is too large for your company’s server. Tell your manager.',
+        blocked:
+            'The network or your company’s server blocked this (error {{status}}). Try again, or tell your manager.',
         missingFile: 'Its photo or file is no longer on this phone.',
     },
 }

@@ -4,6 +4,7 @@ export const home: Translations['home'] = {
     incident: 'Incidente',
     dailyReport: 'Informe diario',
     chooseAnotherJob: 'Elegir otro trabajo',
+    openToFinish: 'Abre Shiftpin para terminar.',
     status: {
         clockedOut: 'Sin fichar',
         clockedIn: 'Trabajando',
@@ -43,8 +44,9 @@ export const home: Translations['home'] = {
         title: 'Fichar entrada',
         takePhoto: 'Tómate una foto para fichar la entrada',
         outsideExplanation:
-            'Puedes fichar la entrada igualmente. Tu responsable sabrá dónde estabas.',
+            'Aún no has fichado la entrada. Si fichas aquí, tu responsable sabrá dónde estabas.',
         anyway: 'Fichar entrada igualmente',
+        unsaved: 'Aún no has fichado la entrada',
         confirmed: 'Entrada fichada',
         saveFailed:
             'No se fichó la entrada. Comprueba que tu teléfono tiene espacio libre y repite la foto.',
@@ -54,8 +56,9 @@ export const home: Translations['home'] = {
         title: 'Fichar salida',
         takePhoto: 'Tómate una foto para fichar la salida',
         outsideExplanation:
-            'Puedes fichar la salida igualmente. Tu responsable sabrá dónde estabas.',
+            'Aún no has fichado la salida. Si fichas aquí, tu responsable sabrá dónde estabas.',
         anyway: 'Fichar salida igualmente',
+        unsaved: 'Aún no has fichado la salida',
         confirmed: 'Salida fichada',
         saveFailed:
             'No se fichó la salida. Comprueba que tu teléfono tiene espacio libre y repite la foto.',
@@ -92,8 +95,11 @@ export const home: Translations['home'] = {
     },
     form: {
         explanation:
-            'Responde para terminar de fichar. Tu hora de entrada: {{time}}.',
+            'Aún no has fichado la entrada. Cuando respondas, tu tiempo contará desde el {{time}}.',
         submit: 'Terminar de fichar',
+        leaveMessage: 'Si sales ahora, tu tiempo no se contará.',
+        leave: 'Salir igualmente',
+        stay: 'Seguir respondiendo',
     },
     confirmation: {
         photo: 'Tu foto',

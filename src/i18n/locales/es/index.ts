@@ -1,6 +1,5 @@
 import type { Translations } from '../en'
 import { alerts } from './alerts'
-import { clock } from './clock'
 import { common } from './common'
 import { company } from './company'
 import { dashboard } from './dashboard'
@@ -30,7 +29,6 @@ import { tracking } from './tracking'
 
 export const es: Translations = {
     alerts,
-    clock,
     common,
     company,
     dashboard,

@@ -5,6 +5,10 @@ export const sync: Translations['sync'] = {
     view: 'Ver',
     sendNow: 'Enviar ahora',
     addByHand: 'Añadir horas a mano',
+    checkHours: 'Revisar mis horas',
+    stillClockedIn:
+        'Tu jornada sigue abierta. Reinténtalo, o ficha la salida otra vez y corrige después la hora de fin.',
+    refused: { in: 'No se aceptó tu entrada', out: 'No se aceptó tu salida' },
     share: 'Compartir como texto',
     shareHeading: 'Sin enviar desde Shiftpin: {{name}}, {{company}}',
     finishedAt: 'Terminó: {{time}}',
@@ -58,6 +62,10 @@ export const sync: Translations['sync'] = {
         server: 'El servidor tiene un problema. Inténtalo de nuevo en un momento.',
         unexpected:
             'Algo salió mal. Comprueba que tu teléfono tiene espacio libre e inténtalo de nuevo.',
+        tooLarge:
+            'Es demasiado grande para el servidor de tu empresa. Avisa a tu responsable.',
+        blocked:
+            'La red o el servidor de tu empresa lo bloqueó (error {{status}}). Inténtalo de nuevo o avisa a tu responsable.',
         missingFile: 'Su foto o archivo ya no está en este teléfono.',
     },
 }

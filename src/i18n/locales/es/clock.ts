@@ -1,3 +1,0 @@
-import type { Translations } from '../en'
-
-export const clock: Translations['clock'] = {}
