@@ -169,6 +169,7 @@ class ApiScenario:
         for action, user in user_by_action.items():
             leave_id = self.create_record(self.employee, "/leave-requests", **leave)
             self.send(user, f"POST /leave-requests/{leave_id}/{action}")
+        self.send(self.admin, f"POST /leave-requests/{leave_id}/cancel")
 
     def complete_task(self) -> None:
         admin, employee = self.admin, self.employee
