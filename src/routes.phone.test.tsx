@@ -90,10 +90,13 @@ async function openRoute(
     await act(() => jest.advanceTimersByTimeAsync(100))
 }
 
+// The bottom sheet logs this because the test renderer has no native node handles.
+const NODE_HANDLE_WARNING = "Couldn't find the scrollable node handle id!"
+
 function getConsoleMessages() {
-    return [console.error, console.warn].flatMap(
-        (method) => jest.mocked(method).mock.calls,
-    )
+    return [console.error, console.warn]
+        .flatMap((method) => jest.mocked(method).mock.calls)
+        .filter(([message]) => message !== NODE_HANDLE_WARNING)
 }
 
 beforeEach(() => {
@@ -205,7 +208,9 @@ it('searches a long list of options in a sheet', async () => {
     await pressControl('Site')
     await userEvent.paste(await screen.findByPlaceholderText('Search'), '11')
 
-    expect(screen.getByRole('radio')).toHaveTextContent(/Site 11/)
+    expect(screen.getByRole('radio', { name: /Site/ })).toHaveTextContent(
+        /Site 11/,
+    )
     expect(getConsoleMessages()).toEqual([])
 })
 
