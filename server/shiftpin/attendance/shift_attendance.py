@@ -10,7 +10,7 @@ from shiftpin.core.time import get_local_date
 from shiftpin.scheduling.leave_conflicts import find_leave_starts
 from shiftpin.scheduling.models import Shift
 from shiftpin.timekeeping.flags import MISSING_CLOCK_OUT_THRESHOLD
-from shiftpin.timekeeping.models import TimeEntry, TimeEntryStatus
+from shiftpin.timekeeping.models import TimeEntry
 
 
 @dataclass(frozen=True)
@@ -45,8 +45,7 @@ def load_attendance(*, company: Company, shifts: Sequence[Shift]) -> list[ShiftA
         )
         # This skips most of the previous day, none of which can match one of the shifts.
         .exclude(end__lte=first_start, shift__start__lt=first_start)
-        # A rejected entry still proves a clock-in, unless it was added by hand.
-        .exclude(status=TimeEntryStatus.REJECTED, in_event__isnull=True)
+        .attended()
         .only("user_id", "shift_id", "start", "end")
         .order_by("start")
     )

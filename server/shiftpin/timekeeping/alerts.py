@@ -134,7 +134,7 @@ def raise_missed_clock_out_alert(entry: TimeEntry) -> None:
 
 def annotate_resolved(alerts: QuerySet[Alert]) -> QuerySet[Alert]:
     """Add `resolved`: the clock-in or clock-out that a missed_clock alert awaited now exists."""
-    entries = TimeEntry.objects.counted()
+    entries = TimeEntry.objects.attended()
     entries_naming_shift = entries.filter(shift=OuterRef("shift"))
     entries_overlapping_shift = entries.overlapping(
         user_id=OuterRef("user"), start=OuterRef("shift__start"), end=OuterRef("shift__end")

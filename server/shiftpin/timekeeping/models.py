@@ -47,6 +47,10 @@ class TimeEntryQuerySet(models.QuerySet["TimeEntry"]):
         """Return the entries that count for totals and for overlap."""
         return self.exclude(status=TimeEntryStatus.REJECTED)
 
+    def attended(self) -> Self:
+        """Return the entries that prove attendance: a rejected one does if it was clocked."""
+        return self.exclude(status=TimeEntryStatus.REJECTED, in_event__isnull=True)
+
     def ending_after(
         self, *, user_id: UUID | models.OuterRef, instant: datetime | models.OuterRef
     ) -> Self:

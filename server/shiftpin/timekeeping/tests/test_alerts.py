@@ -72,6 +72,16 @@ def test_clock_in_that_overlaps_shift_resolves_alert(missed_shift, phone, admin_
     assert list_results(admin_client, "/alerts")[0]["resolved"] is True
 
 
+def test_clock_in_resolves_alert_although_its_entry_is_rejected(missed_shift, phone, admin_client):
+    phone.record_work("09:30", "12:00")
+    [entry] = list_results(admin_client, "/time-entries")
+
+    admin_client.post(f"/time-entries/{entry['id']}/reject", {"review_comment": "Wrong job"})
+
+    assert list_results(admin_client, "/time-entries")[0]["status"] == "rejected"
+    assert list_results(admin_client, "/alerts")[0]["resolved"] is True
+
+
 def test_entry_outside_shift_leaves_alert_unresolved(missed_shift, phone, admin_client):
     phone.record_work("18:00", "20:00")
 
