@@ -7,6 +7,9 @@ const sharedOptions = {
     roots: ['<rootDir>/src'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/src/test/jestSetup.ts'],
+    // React Native keeps an immediate's handle between tests. Passing a fake handle to the
+    // real clearImmediate corrupts Node.js's count of immediates, and later ones never run.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
     ),

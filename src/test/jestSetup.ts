@@ -38,11 +38,5 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 afterEach(async () => {
     await runCleanups()
-    // Fake timers also hold queueMicrotask callbacks, and useRealTimers drops them. React
-    // schedules no further microtask until its pending one has run, so the next test would hang.
-    const hasFakeTimers = 'clock' in setTimeout
-    if (hasFakeTimers) {
-        jest.runAllTicks()
-    }
     jest.useRealTimers()
 })
