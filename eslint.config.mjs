@@ -128,8 +128,13 @@ export default defineConfig(
         extends: [testingLibrary.configs['flat/react']],
     },
     {
-        // Tests create their own accounts.
-        files: [...TEST_FILES, 'e2e/**', 'benchmarks/**'],
+        // Tests create their own accounts, and translations label password fields.
+        files: [
+            ...TEST_FILES,
+            'e2e/**',
+            'benchmarks/**',
+            'src/i18n/locales/**',
+        ],
         rules: { 'sonarjs/no-hardcoded-passwords': 'off' },
     },
     prettier,

@@ -36,12 +36,10 @@ function pressButton(name: string) {
 }
 
 function buildRejectingHandler(attr: string | null) {
-    return jest
-        .fn<SubmitHandler>()
-        .mockRejectedValue({
-            status: 400,
-            errors: [{ code: 'invalid', detail: 'Already in use.', attr }],
-        })
+    return jest.fn<SubmitHandler>().mockRejectedValue({
+        status: 400,
+        errors: [{ code: 'invalid', detail: 'Already in use.', attr }],
+    })
 }
 
 it('reports a blank required field', async () => {
