@@ -7,6 +7,7 @@ import { styled, useTheme } from 'styled-components/native'
 import { usePullToRefresh } from '../hooks/usePullToRefresh'
 import { SCROLL_END_PADDING } from '../theme/theme'
 import { Column } from './layout'
+import { ListCellView } from './ListCellView'
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader'
 
 export interface CardSection<Item> extends Partial<SectionHeaderProps> {
@@ -85,6 +86,7 @@ export function CardSectionList<Item>({
                 flattenSection(section, getKey),
             )}
             keyExtractor={(cell) => cell.key}
+            CellRendererComponent={ListCellView}
             getItemType={(cell) => cell.type}
             renderItem={({ item: cell }) =>
                 cell.type === 'header' ? (
