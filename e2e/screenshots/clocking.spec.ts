@@ -79,7 +79,7 @@ test('job choice, the geofence warning and missing access', async ({
     await page.getByRole('radio').first().click()
     await pressButton(page, 'Take photo')
     await pressButton(page, 'Clock in anyway')
-    await expect(page.getByText(/^Answer these/)).toBeVisible()
+    await expect(page.getByText(/Once you answer these/)).toBeVisible()
     await captureScreen(page, 'clock-site-form')
 
     await updatePhone(page, { cameraPermission: 'denied' })

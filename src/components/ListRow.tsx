@@ -3,6 +3,7 @@ import type { AccessibilityProps } from 'react-native'
 import { Text, TouchableRipple } from 'react-native-paper'
 import { styled } from 'styled-components/native'
 
+import { useIsLargeText } from '../hooks/useIsLargeText'
 import type { Tone } from '../theme/tones'
 import { Icon } from './Icon'
 import { Fill, Row } from './layout'
@@ -41,6 +42,8 @@ export function ListRow({
 }: ListRowProps) {
     const hasChevron =
         onPress !== undefined && trailing === undefined && !action
+    // Large text does not fit between a leading and a trailing element.
+    const isStacked = useIsLargeText() && Boolean(leading) && Boolean(trailing)
     const content = (
         <Content $gap="md">
             {leading}
@@ -54,8 +57,9 @@ export function ListRow({
                     </SecondaryText>
                 ) : null}
                 {children ? <Details>{children}</Details> : null}
+                {isStacked && <Row>{trailing}</Row>}
             </Fill>
-            {trailing ? <Trailing>{trailing}</Trailing> : null}
+            {trailing && !isStacked ? <Trailing>{trailing}</Trailing> : null}
             {hasChevron && <Icon source="chevron-right" />}
         </Content>
     )

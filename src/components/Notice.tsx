@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native'
 import { Text } from 'react-native-paper'
 import { styled, useTheme } from 'styled-components/native'
 
@@ -8,6 +9,9 @@ import { Icon } from './Icon'
 import { Row } from './layout'
 import type { StatusAppearance } from './StatusChip'
 
+// The action wraps to its own line when it would leave the message less width.
+const MIN_MESSAGE_WIDTH = 140
+
 interface NoticeProps extends StatusAppearance {
     readonly message: string
     readonly action?: ButtonAction
@@ -16,6 +20,7 @@ interface NoticeProps extends StatusAppearance {
 /** A tinted banner with a message and an optional action. */
 export function Notice({ tone, icon, message, action }: NoticeProps) {
     const { container, onContainer } = getToneColors(useTheme(), tone)
+    const { fontScale } = useWindowDimensions()
 
     return (
         <Container
@@ -23,18 +28,26 @@ export function Notice({ tone, icon, message, action }: NoticeProps) {
             style={{ backgroundColor: container }}
         >
             <Icon source={icon} size={20} color={onContainer} />
-            <Message variant="bodyMedium" style={{ color: onContainer }}>
-                {message}
-            </Message>
-            {action && (
-                <Button
-                    compact
-                    textColor={onContainer}
-                    onPress={action.onPress}
+            <Body>
+                <Message
+                    variant="bodyMedium"
+                    style={{
+                        color: onContainer,
+                        flexBasis: MIN_MESSAGE_WIDTH * fontScale,
+                    }}
                 >
-                    {action.label}
-                </Button>
-            )}
+                    {message}
+                </Message>
+                {action && (
+                    <Button
+                        compact
+                        textColor={onContainer}
+                        onPress={action.onPress}
+                    >
+                        {action.label}
+                    </Button>
+                )}
+            </Body>
         </Container>
     )
 }
@@ -46,7 +59,17 @@ const Container = styled(Row)`
     border-radius: ${({ theme }) => theme.spacing.md}px;
 `
 
-const Message = styled(Text)`
+const Body = styled.View`
     flex: 1;
+    flex-direction: row;
+    flex-wrap: wrap;
+    align-items: center;
+    justify-content: flex-end;
+    column-gap: ${({ theme }) => theme.spacing.sm}px;
+`
+
+const Message = styled(Text)`
+    flex-grow: 1;
+    flex-shrink: 1;
     padding: ${({ theme }) => theme.spacing.md}px 0px;
 `

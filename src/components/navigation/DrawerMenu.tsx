@@ -38,7 +38,7 @@ export function DrawerMenu({ onClose }: DrawerMenuProps) {
             aria-hidden={!isOpen}
             style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
         >
-            <ScrollView>
+            <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
                 <Account $gap="md">
                     <UserAvatar
                         name={user.name}
@@ -69,17 +69,17 @@ export function DrawerMenu({ onClose }: DrawerMenuProps) {
                         ))}
                     </Drawer.Section>
                 ))}
+                <LegalLinks>
+                    <Button
+                        onPress={() => openDestination('/open-source-licences')}
+                    >
+                        {t('navigation.licences')}
+                    </Button>
+                    <Button onPress={() => openDestination('/privacy')}>
+                        {t('navigation.privacy')}
+                    </Button>
+                </LegalLinks>
             </ScrollView>
-            <LegalLinks>
-                <Button
-                    onPress={() => openDestination('/open-source-licences')}
-                >
-                    {t('navigation.licences')}
-                </Button>
-                <Button onPress={() => openDestination('/privacy')}>
-                    {t('navigation.privacy')}
-                </Button>
-            </LegalLinks>
         </Fill>
     )
 }
@@ -100,4 +100,5 @@ const Item = styled(Drawer.Item)`
 
 const LegalLinks = styled(WrappingRow)`
     justify-content: center;
+    margin-top: auto;
 `

@@ -6,6 +6,9 @@ import { useIsAdmin } from '../../hooks/useIsAdmin'
 import { Icon } from '../Icon'
 import { getTabs } from './destinations'
 
+// Paper's default of 64 dp fills a whole tab on a 320 dp screen.
+const INDICATOR_WIDTH = 56
+
 export function TabBar({
     state,
     insets,
@@ -24,6 +27,7 @@ export function TabBar({
         <BottomNavigation.Bar
             navigationState={{ index: state.index, routes }}
             safeAreaInsets={insets}
+            activeIndicatorStyle={{ width: INDICATOR_WIDTH }}
             labelMaxFontSizeMultiplier={1.2}
             getAccessibilityLabel={({ route }) => route.title}
             renderIcon={({ route, color }) => (

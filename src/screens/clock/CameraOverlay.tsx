@@ -75,7 +75,8 @@ const Status = styled.View`
 `
 
 const Controls = styled(Column)`
-    padding: ${({ theme }) => theme.spacing.xl}px;
+    padding: ${({ theme }) => theme.spacing.xl}px
+        ${({ theme }) => theme.spacing.lg}px;
 `
 
 const FaceGuideArea = styled(Fill)`

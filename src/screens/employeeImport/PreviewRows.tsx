@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { ImportRow, ImportRowError } from '../../api/generated'
 import { IconAvatar } from '../../components/IconAvatar'
+import { Row } from '../../components/layout'
 import { ListRow } from '../../components/ListRow'
 import { StatusChip } from '../../components/StatusChip'
 import { UserAvatar } from '../../components/UserAvatar'
@@ -50,15 +51,16 @@ export function PlannedRow({ row }: PlannedRowProps) {
             title={row.name}
             description={descriptionLines.filter(Boolean).join('\n')}
             leading={<UserAvatar name={row.name} />}
-            trailing={
-                row.is_admin && (
+        >
+            {row.is_admin && (
+                <Row>
                     <StatusChip
                         tone="tertiary"
                         icon="shield-account-outline"
                         label={t('employees.roles.admin')}
                     />
-                )
-            }
-        />
+                </Row>
+            )}
+        </ListRow>
     )
 }

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper'
 
 import { Card } from '../../components/Card'
 import { IconText } from '../../components/IconText'
-import { Fill, Row } from '../../components/layout'
+import { SpreadRow } from '../../components/layout'
 import { PhotoGrid } from '../../components/PhotoGrid'
 import { QueryState } from '../../components/QueryState'
 import { Screen } from '../../components/Screen'
@@ -27,12 +27,10 @@ function ReportDetails({ report }: Readonly<{ report: MergedDailyReport }>) {
     return (
         <ScrollContent>
             <Card>
-                <Row>
-                    <Fill>
-                        <Text variant="titleLarge">{report.site_name}</Text>
-                    </Fill>
+                <SpreadRow>
+                    <Text variant="titleLarge">{report.site_name}</Text>
                     <ReportStatusChip report={report} />
-                </Row>
+                </SpreadRow>
                 <IconText
                     icon="calendar-outline"
                     text={formatDateWithYear(report.date)}
