@@ -32,12 +32,14 @@ export function PickerInput({
 }: PickerInputProps) {
     const { t } = useTranslation()
     const hasValue = text !== ''
+    const hasError = errorMessage !== undefined
+    const placeholderColor = hasError ? 'error' : 'onSurfaceVariant'
     const isClearable = hasValue && onClear !== undefined
 
     return (
         <FieldFrame helperText={helperText} errorMessage={errorMessage}>
             <View>
-                <Outline $hasError={errorMessage !== undefined}>
+                <Outline $hasError={hasError}>
                     <Touchable
                         role="button"
                         aria-label={hasValue ? `${label}: ${text}` : label}
@@ -47,7 +49,9 @@ export function PickerInput({
                             <Value
                                 variant="bodyLarge"
                                 numberOfLines={2}
-                                $isPlaceholder={!hasValue}
+                                $color={
+                                    hasValue ? 'onSurface' : placeholderColor
+                                }
                             >
                                 {hasValue ? text : label}
                             </Value>
@@ -68,7 +72,7 @@ export function PickerInput({
                         variant="bodySmall"
                         numberOfLines={1}
                         maxFontSizeMultiplier={1.5}
-                        $tone={errorMessage ? 'error' : undefined}
+                        $tone={hasError ? 'error' : undefined}
                     >
                         {label}
                     </FloatingLabel>
@@ -97,9 +101,11 @@ const Content = styled(Row)`
     padding: 8px 12px 8px 15px;
 `
 
-const Value = styled(Text)<{ readonly $isPlaceholder: boolean }>`
+const Value = styled(Text)<{
+    readonly $color: 'onSurface' | 'onSurfaceVariant' | 'error'
+}>`
     flex: 1;
-    color: ${({ theme, $isPlaceholder }) => theme.colors[$isPlaceholder ? 'onSurfaceVariant' : 'onSurface']};
+    color: ${({ theme, $color }) => theme.colors[$color]};
 `
 
 const FloatingLabel = styled(SecondaryText)`

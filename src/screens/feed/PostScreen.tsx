@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native-paper'
+import { styled } from 'styled-components/native'
 
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
@@ -86,7 +87,7 @@ function PostDetails({ post }: PostProps) {
                 <Text role="heading" variant="headlineSmall">
                     {post.title}
                 </Text>
-                <WrappingRow>
+                <Byline $gap="xs">
                     <IconText icon="account-outline" text={post.author_name} />
                     <IconText
                         icon="clock-outline"
@@ -96,7 +97,7 @@ function PostDetails({ post }: PostProps) {
                         icon="map-marker-outline"
                         text={post.site_name ?? t('common.allSites')}
                     />
-                </WrappingRow>
+                </Byline>
                 <AcknowledgedNotice post={post} />
                 {!isAdmin && post.acknowledged_revisions.length > 0 && (
                     <Notice
@@ -126,3 +127,7 @@ function PostDetails({ post }: PostProps) {
 export default function PostScreen() {
     return <PostLoader>{(post) => <PostDetails post={post} />}</PostLoader>
 }
+
+const Byline = styled(WrappingRow)`
+    column-gap: ${({ theme }) => theme.spacing.lg}px;
+`

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native-paper'
+import { styled } from 'styled-components/native'
 
 import type { Post } from '../../api/generated'
 import { Button } from '../../components/Button'
@@ -10,6 +11,9 @@ import { ScrollContent } from '../../components/ScrollContent'
 import { AttendeeList } from './AttendeeList'
 import { PostAttachments } from './PostAttachments'
 import { PostLoader } from './PostLoader'
+
+// At a larger scale, display text breaks inside words at a width of 320 dp.
+const MAX_TITLE_FONT_SCALE = 1.5
 
 function Presentation({ post }: Readonly<{ post: Post }>) {
     const { t } = useTranslation()
@@ -44,10 +48,14 @@ function Presentation({ post }: Readonly<{ post: Post }>) {
             }
         >
             <ScrollContent>
-                <Text role="heading" variant="displaySmall">
+                <Text
+                    role="heading"
+                    variant="displaySmall"
+                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                >
                     {post.title}
                 </Text>
-                <Text variant="headlineSmall">{post.body}</Text>
+                <Body variant="headlineSmall">{post.body}</Body>
                 <PostAttachments post={post} />
             </ScrollContent>
         </Screen>
@@ -57,3 +65,7 @@ function Presentation({ post }: Readonly<{ post: Post }>) {
 export default function PresentTalkScreen() {
     return <PostLoader>{(post) => <Presentation post={post} />}</PostLoader>
 }
+
+const Body = styled(Text)`
+    margin-bottom: ${({ theme }) => theme.spacing.md}px;
+`

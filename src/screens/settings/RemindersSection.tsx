@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { styled } from 'styled-components/native'
 
 import { Button } from '../../components/Button'
 import { ListCard } from '../../components/Card'
@@ -30,15 +31,19 @@ export function RemindersSection() {
                     description={description}
                 >
                     {fixAction && (
-                        <Button
+                        <FixButton
                             mode="contained-tonal"
                             onPress={fixAction.onPress}
                         >
                             {fixAction.label}
-                        </Button>
+                        </FixButton>
                     )}
                 </ListRow>
             </ListCard>
         </>
     )
 }
+
+const FixButton = styled(Button)`
+    margin-top: ${({ theme }) => theme.spacing.sm}px;
+`

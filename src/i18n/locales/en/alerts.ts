@@ -25,7 +25,7 @@ export const alerts = {
     empty: {
         title: 'No alerts',
         description:
-            'You will be told here when someone misses a clock-in, clocks off site or leaves the site.',
+            'You will be told here when someone misses a clock-in, clocks in or out off site, or leaves the site.',
         filtered: 'Nothing matches these filters.',
     },
 }

@@ -21,7 +21,7 @@ export const licences = {
     empty: {
         title: 'No licences',
         description:
-            'Add licences and certificates to be told before they expire.',
+            'Add licences and certificates, and get a warning before they expire.',
         askManager: 'Admins add licences and certificates here.',
         filtered: 'None has this status. Clear the filter to see them all.',
     },
