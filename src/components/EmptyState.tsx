@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native'
 import { Text } from 'react-native-paper'
 import { styled } from 'styled-components/native'
 
@@ -6,6 +7,9 @@ import { Button, type ButtonAction } from './Button'
 import { IconAvatar } from './IconAvatar'
 import { Column } from './layout'
 import { SecondaryText } from './typography'
+
+// In a shorter window, the full padding would put the action behind the FAB.
+const MIN_REGULAR_WINDOW_HEIGHT = 720
 
 interface EmptyStateProps {
     readonly icon: string
@@ -22,8 +26,10 @@ export function EmptyState({
     description,
     action,
 }: EmptyStateProps) {
+    const { height } = useWindowDimensions()
+
     return (
-        <Container $gap="lg">
+        <Container $gap="lg" $isCompact={height < MIN_REGULAR_WINDOW_HEIGHT}>
             <IconAvatar icon={icon} tone={tone} size={80} />
             <Column $gap="sm">
                 <Title role="heading" variant="titleMedium">
@@ -44,11 +50,12 @@ export function EmptyState({
     )
 }
 
-const Container = styled(Column)`
+const Container = styled(Column)<{ readonly $isCompact: boolean }>`
     flex-grow: 1;
     align-items: center;
     justify-content: center;
-    padding: 48px ${({ theme }) => theme.spacing.xl}px;
+    padding: ${({ theme, $isCompact }) => ($isCompact ? theme.spacing.sm : 48)}px
+        ${({ theme }) => theme.spacing.xl}px;
 `
 
 const Title = styled(Text)`

@@ -5,6 +5,7 @@ import { getErrorMessage } from '../api/errors'
 import { EmptyState } from './EmptyState'
 import { Toolbar } from './layout'
 import { ListSkeleton } from './ListSkeleton'
+import { ScrollContent } from './ScrollContent'
 
 export interface QueryResult<Data> {
     readonly data?: Data
@@ -16,7 +17,7 @@ export interface QueryResult<Data> {
 
 interface QueryStateProps<Data> {
     readonly query: QueryResult<Data>
-    /** Set inside ScrollContent, which already has the screen's margins. */
+    /** Set inside ScrollContent, which already scrolls and has the screen's margins. */
     readonly isInline?: boolean
     readonly children: (data: Data) => ReactNode
 }
@@ -35,7 +36,7 @@ export function QueryState<Data>({
         return <>{children(data)}</>
     }
     if (query.error && !query.isFetching) {
-        return (
+        const errorState = (
             <EmptyState
                 icon="cloud-alert-outline"
                 tone="warning"
@@ -47,6 +48,11 @@ export function QueryState<Data>({
                     onPress: () => query.refetch(),
                 }}
             />
+        )
+        return isInline ? (
+            errorState
+        ) : (
+            <ScrollContent>{errorState}</ScrollContent>
         )
     }
     return isInline ? (

@@ -17,6 +17,9 @@ import { Notice } from './Notice'
 import { SyncBanner } from './SyncBanner'
 import { SyncStatusButton } from './SyncStatusButton'
 
+// The header and the FAB each have one line of a fixed height.
+const MAX_FONT_SCALE = 1.5
+
 interface ScreenProps {
     readonly title: string
     /** IconButton elements. */
@@ -48,7 +51,10 @@ function ScreenFrame({
         <Page>
             <Appbar.Header mode="small">
                 {navigationButton}
-                <Appbar.Content title={title} />
+                <Appbar.Content
+                    title={title}
+                    titleMaxFontSizeMultiplier={MAX_FONT_SCALE}
+                />
                 {actions}
             </Appbar.Header>
             {banner}
@@ -57,6 +63,7 @@ function ScreenFrame({
                 {fab && (
                     <FloatingButton
                         {...fab}
+                        labelMaxFontSizeMultiplier={MAX_FONT_SCALE}
                         style={{ marginBottom: footer ? 0 : bottomInset }}
                     />
                 )}

@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow'
 import { SecondaryText } from '../../components/typography'
 import { useFormatters } from '../../hooks/useFormatters'
 import type { QueueItemGroup } from '../../store/syncQueue/selectors'
+import { CardButtons } from '../timeEntries/CardButtons'
 import { describeQueueGroup } from './describeQueueGroup'
 
 interface QueueGroupRowProps {
@@ -21,24 +22,24 @@ export function QueueGroupRow({ group, actions }: QueueGroupRowProps) {
     const { failure } = group.firstItem
 
     return (
-        <ListRow
-            title={title}
-            description={description}
-            leading={
-                <IconAvatar
-                    icon={icon}
-                    tone={failure ? 'error' : 'secondary'}
-                />
-            }
-        >
-            {failure && (
-                <>
+        <>
+            <ListRow
+                title={title}
+                description={description}
+                leading={
+                    <IconAvatar
+                        icon={icon}
+                        tone={failure ? 'error' : 'secondary'}
+                    />
+                }
+            >
+                {failure && (
                     <SecondaryText variant="bodyMedium" $tone="error">
                         {failure.message}
                     </SecondaryText>
-                    {actions}
-                </>
-            )}
-        </ListRow>
+                )}
+            </ListRow>
+            {failure && actions ? <CardButtons>{actions}</CardButtons> : null}
+        </>
     )
 }

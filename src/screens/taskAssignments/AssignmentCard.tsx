@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper'
 import type { TaskAssignment } from '../../api/generated'
 import { Card } from '../../components/Card'
 import { IconText } from '../../components/IconText'
-import { Fill, Row, WrappingRow } from '../../components/layout'
+import { SpreadRow, WrappingRow } from '../../components/layout'
 import { TaskFacts } from '../tasks/TaskFacts'
 import { AssignmentStatusChip } from './AssignmentStatusChip'
 import { useAssignmentText } from './useAssignmentText'
@@ -20,12 +20,10 @@ export function AssignmentCard({ assignment }: AssignmentCardProps) {
 
     return (
         <Card>
-            <Row>
-                <Fill>
-                    <Text variant="titleMedium">{title}</Text>
-                </Fill>
+            <SpreadRow>
+                <Text variant="titleMedium">{title}</Text>
                 <AssignmentStatusChip assignment={assignment} />
-            </Row>
+            </SpreadRow>
             <IconText icon="account-multiple-outline" text={audience} />
             <TaskFacts task={assignment} />
             <WrappingRow>

@@ -83,8 +83,11 @@ export function TaskSummaryRow({ taskItem }: TaskItemProps) {
 
 /** A task item in a list of one day's tasks. */
 export function DayTaskRow({ taskItem }: TaskItemProps) {
-    const { describeProgress } = useTaskText()
-    const { assignee_name, title, status } = taskItem
+    const { t } = useTranslation()
+    const { today, describeProgress } = useTaskText()
+    const { assignee_name, title, status, item_count } = taskItem
+    const isOpenChecklist = status === 'todo' && item_count > 1
+    const isOverdue = getTaskState(taskItem, today) === 'overdue'
 
     return (
         <PersonTaskRow
@@ -92,7 +95,8 @@ export function DayTaskRow({ taskItem }: TaskItemProps) {
             title={assignee_name}
             details={[
                 title,
-                status === 'todo' ? describeProgress(taskItem) : null,
+                isOpenChecklist ? describeProgress(taskItem) : null,
+                isOverdue ? t('tasks.states.overdue') : null,
             ]}
         />
     )

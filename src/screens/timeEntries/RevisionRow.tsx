@@ -72,7 +72,7 @@ export function RevisionRow({ revision }: RevisionRowProps) {
     const describeChange = (name: keyof EntryValues) => {
         const field = t(`timeEntries.history.fields.${name}`)
         const newValue = formatValue(new_values, name)
-        return old_values
+        return old_values && old_values[name] !== null
             ? t('timeEntries.history.change', {
                   field,
                   oldValue: formatValue(old_values, name),

@@ -94,14 +94,15 @@ export function MyTimesheetScreen() {
                         header={
                             <>
                                 <TotalsCard totals={calculateTotals(entries)} />
-                                {period.unit === 'week' && (
-                                    <WeekChart
-                                        period={period}
-                                        dailyTotals={calculateDailyTotals(
-                                            entries,
-                                        )}
-                                    />
-                                )}
+                                {period.unit === 'week' &&
+                                    entries.length > 0 && (
+                                        <WeekChart
+                                            period={period}
+                                            dailyTotals={calculateDailyTotals(
+                                                entries,
+                                            )}
+                                        />
+                                    )}
                             </>
                         }
                         items={entries}

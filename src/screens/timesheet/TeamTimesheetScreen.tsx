@@ -8,6 +8,7 @@ import {
 } from '../../api/generated'
 import { CardSectionList } from '../../components/CardList'
 import { EmptyState } from '../../components/EmptyState'
+import { IconButton } from '../../components/IconButton'
 import { ListRow } from '../../components/ListRow'
 import { QueryState } from '../../components/QueryState'
 import { TabScreen } from '../../components/Screen'
@@ -94,8 +95,12 @@ export function TeamTimesheetScreen() {
     return (
         <TabScreen
             title={t('timesheet.title')}
-            actions={<ExportButton filters={filters} />}
-            fab={addEntryAction}
+            actions={
+                <>
+                    <IconButton {...addEntryAction} />
+                    <ExportButton filters={filters} />
+                </>
+            }
         >
             <PeriodToolbar period={period} />
             <EntryFilterBar filters={chipFilters} onChange={setChipFilters} />
@@ -106,12 +111,13 @@ export function TeamTimesheetScreen() {
                             <>
                                 <RefusedEventsNotice />
                                 <TotalsCard totals={summary} />
-                                {period.unit === 'week' && (
-                                    <WeekChart
-                                        period={period}
-                                        dailyTotals={summary.daily_totals}
-                                    />
-                                )}
+                                {period.unit === 'week' &&
+                                    summary.employee_totals.length > 0 && (
+                                        <WeekChart
+                                            period={period}
+                                            dailyTotals={summary.daily_totals}
+                                        />
+                                    )}
                                 <ReviewCard
                                     summary={summary}
                                     filters={filters}
@@ -137,6 +143,10 @@ export function TeamTimesheetScreen() {
                                 description={t(
                                     'timeEntries.list.emptyDescription',
                                 )}
+                                action={{
+                                    ...addEntryAction,
+                                    label: t('timesheet.addMissingHours'),
+                                }}
                             />
                         }
                         onRefresh={summaryQuery.refetch}

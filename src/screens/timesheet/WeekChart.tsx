@@ -14,6 +14,8 @@ import { formatDuration } from '../../utils/duration'
 const MAX_BAR_HEIGHT = 68
 // A short day must not fill the chart just because it is the week's longest.
 const MIN_SCALE_MINUTES = 8 * 60
+// From 100 hours on, hours and minutes are wider than a day's column at 320 dp.
+const MIN_ROUNDED_MINUTES = 100 * 60
 const NO_MINUTES = { paid_minutes: 0, approved_minutes: 0 }
 
 interface WeekChartProps {
@@ -34,6 +36,11 @@ export function WeekChart({ period, dailyTotals }: WeekChartProps) {
             MIN_SCALE_MINUTES,
             ...dailyTotals.map(({ paid_minutes }) => paid_minutes),
         )
+
+    const formatDayTotal = (minutes: number) =>
+        minutes < MIN_ROUNDED_MINUTES
+            ? formatDuration(minutes)
+            : t('timesheet.chartHours', { hours: Math.round(minutes / 60) })
 
     const showDay = (date: string) => {
         period.setUnit('day')
@@ -88,7 +95,7 @@ export function WeekChart({ period, dailyTotals }: WeekChartProps) {
                                 adjustsFontSizeToFit
                             >
                                 {paid_minutes > 0
-                                    ? formatDuration(paid_minutes)
+                                    ? formatDayTotal(paid_minutes)
                                     : '–'}
                             </NumericText>
                         </Day>

@@ -22,13 +22,13 @@ export const sync = {
         failed_other: '{{count}} items were not accepted',
     },
     banner: {
-        offline: 'No signal. Showing saved information.',
+        offline: 'No signal. Working offline.',
         offlineItems_one: 'No signal. {{count}} item saved on this phone.',
         offlineItems_other: 'No signal. {{count}} items saved on this phone.',
     },
     sections: { failed: 'Not accepted', pending: 'Waiting to send' },
     pendingHint:
-        'These are safe on this phone, and are sent by themselves when there is signal.',
+        'These are safe on this phone. They send automatically when you have signal.',
     unreadable_one:
         '{{count}} saved item could not be read. It is still on this phone. Update the app, and tell your manager.',
     unreadable_other:

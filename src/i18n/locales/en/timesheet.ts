@@ -7,9 +7,10 @@ export const timesheet = {
     people: 'By person',
     unsent: 'Saved on this phone',
     chartDay: '{{date}}: {{total}} in total, {{approved}} approved',
+    chartHours: '{{hours}} h',
     emptyTitle: {
         day: 'No hours on this day',
-        week: 'No hours in this week',
+        week: 'No hours this week',
     },
     myEmptyDescription:
         'Your hours appear here when you clock in. If you worked and could not clock in, add them.',

@@ -21,7 +21,7 @@ export const sync: Translations['sync'] = {
         failed_other: 'No se aceptaron {{count}} elementos',
     },
     banner: {
-        offline: 'Sin señal. Ves lo guardado en este teléfono.',
+        offline: 'Sin señal. Trabajas sin conexión.',
         offlineItems_one:
             'Sin señal. {{count}} elemento guardado en este teléfono.',
         offlineItems_other:

@@ -9,6 +9,7 @@ export const timesheet: Translations['timesheet'] = {
     people: 'Por persona',
     unsent: 'Guardado en este teléfono',
     chartDay: '{{date}}: {{total}} en total, {{approved}} aprobadas',
+    chartHours: '{{hours}} h',
     emptyTitle: {
         day: 'No hay horas este día',
         week: 'No hay horas esta semana',
