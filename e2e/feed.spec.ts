@@ -33,7 +33,7 @@ test('the admin sees an employee as signed, with the time, once they sign a tool
     await drawAndConfirmSignature(page)
 
     await expect(adminPage.getByText('1 of 1 signed')).toBeVisible()
-    await expect(adminPage.getByText(/, \d+:\d\d PM$/)).toBeVisible()
+    await expect(adminPage.getByText(/, \d+:\d\d\sPM$/)).toBeVisible()
     await expect(
         adminPage.getByRole('img', { name: 'Signature of Dan Okafor' }),
     ).toBeVisible()

@@ -110,7 +110,7 @@ test('an employee sees the schedule and a shift after restarting offline', async
         note: 'Use the east gate',
     })
     const page = await openApp(employee, '/schedule')
-    const shiftRow = page.getByRole('button', { name: /2:00 PM – 6:00 PM/ })
+    const shiftRow = page.getByRole('button', { name: /2:00\sPM – 6:00\sPM/ })
     await shiftRow.waitFor()
     await page.waitForFunction(() =>
         JSON.stringify(localStorage).includes('Use the east gate'),
@@ -132,7 +132,7 @@ test('reassigning a shift takes it off the first employee’s open schedule', as
     await company.createEmployee({ name: 'Priya Shah' })
     const employeePage = await openApp(employee, '/schedule')
     await employeePage
-        .getByRole('button', { name: /2:00 PM – 6:00 PM/ })
+        .getByRole('button', { name: /2:00\sPM – 6:00\sPM/ })
         .waitFor()
     const adminPage = await openApp(company.admin, `/shifts/${shift.id}`)
 

@@ -70,7 +70,7 @@ test('an approved entry has no edit control for the employee', async ({
     openApp,
 }) => {
     const page = await openApp(employee, '/timesheet')
-    await page.getByRole('button', { name: /7:00 AM – 11:00 AM/ }).click()
+    await page.getByRole('button', { name: /7:00\sAM – 11:00\sAM/ }).click()
     await expect(getButton(page, 'Edit entry')).toBeVisible()
 
     await company.admin.api.post(`${entryPath}/approve`)

@@ -14,7 +14,7 @@ const spanish = createFormatters({
 })
 
 it("shows an instant in the company's time zone", () => {
-    expect(english.formatTime('2027-01-08T12:05:00Z')).toBe('7:05 AM')
+    expect(english.formatTime('2027-01-08T12:05:00Z')).toBe('7:05\u00a0AM')
 })
 
 it('follows the 24-hour setting', () => {
@@ -24,7 +24,7 @@ it('follows the 24-hour setting', () => {
 it('names the day on which an overnight range ends', () => {
     expect(
         english.formatTimeRange('2027-01-12T03:00:00Z', '2027-01-12T11:00:00Z'),
-    ).toBe('10:00 PM – 6:00 AM Tue')
+    ).toBe('10:00\u00a0PM – 6:00\u00a0AM Tue')
 })
 
 it.each([

@@ -29,7 +29,8 @@ export function createFormatters({
 }: FormatOptions) {
     const t = i18n.getFixedT(language)
     const locale = language === 'es' ? es : enUS
-    const timePattern = uses24HourClock ? 'HH:mm' : 'h:mm a'
+    // The no-break space keeps "7:05 AM" on one line.
+    const timePattern = uses24HourClock ? 'HH:mm' : 'h:mm\u00a0a'
 
     const formatDateAs = (date: string, pattern: string) =>
         format(parseISO(date), pattern, { locale })

@@ -56,8 +56,8 @@ it('lets a deactivated employee share their unsent hours as text', async () => {
     expect(device.sharing.shareText).toHaveBeenCalledWith(
         [
             'Not yet sent from Shiftpin: Dan Okafor, Northside Builders',
-            'Clocked in: Mon, Dec 7, 9:00 AM · Harbour Tower',
-            'Clocked out: Mon, Dec 7, 5:00 PM · Harbour Tower',
+            'Clocked in: Mon, Dec 7, 9:00\u00a0AM · Harbour Tower',
+            'Clocked out: Mon, Dec 7, 5:00\u00a0PM · Harbour Tower',
         ].join('\n'),
     )
 })

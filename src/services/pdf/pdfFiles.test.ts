@@ -62,7 +62,7 @@ describe('daily report PDF', () => {
             buildCompany({ timezone: 'Pacific/Auckland' }),
         )
 
-        expect(html).toContain('Signed Dec 8, 2026, 4:30 AM')
+        expect(html).toContain('Signed Dec 8, 2026, 4:30\u00a0AM')
     })
 })
 
