@@ -27,7 +27,6 @@ from shiftpin.companies.permissions import IsAdminOrReadOnly
 from shiftpin.companies.users import get_request_user
 from shiftpin.core.request_input import validate_input
 from shiftpin.core.transactions import write_transaction
-from shiftpin.media.sharing import share_with_company
 from shiftpin.notifications.live_updates import PublishChangesMixin
 
 
@@ -69,8 +68,6 @@ class ProfileView(RetrieveUpdateAPIView[User]):
         # Saving the instance from authentication could undo a concurrent deactivation.
         serializer.instance = User.objects.select_for_update().get(id=self.get_object().id)
         user = serializer.save()
-        if user.photo:
-            share_with_company([user.photo])
         publish_profile_change(user)
 
 

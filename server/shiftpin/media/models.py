@@ -25,10 +25,15 @@ class MediaFile(CompanyModel):
     def is_image(self) -> bool:
         return self.content_type.startswith("image/")
 
+    @property
+    def is_profile_photo(self) -> bool:
+        return self.uploader.photo_id == self.id
+
     def is_visible_to(self, user: User) -> bool:
         return user.company_id == self.company_id and (
             user.is_admin
             or self.is_shared_with_company
             or self.uploader_id == user.id
+            or self.is_profile_photo
             or self.shared_with.contains(user)
         )

@@ -18,6 +18,15 @@ def test_profile_photo_is_shared_with_the_company(employee_client, employee, oth
     assert other_employee_client.get(f"/media/{photo.id}").status_code == 200
 
 
+def test_removed_profile_photo_is_not_shared(employee_client, employee, other_employee_client):
+    photo = MediaFileFactory(uploader=employee)
+    employee_client.patch("/me", {"photo_id": photo.id})
+
+    employee_client.patch("/me", {"photo_id": None})
+
+    assert other_employee_client.get(f"/media/{photo.id}").status_code == 404
+
+
 def test_another_users_upload_cannot_be_attached(admin_client, employee):
     response = admin_client.patch("/me", {"photo_id": MediaFileFactory(uploader=employee).id})
 
