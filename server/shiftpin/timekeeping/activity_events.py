@@ -53,10 +53,12 @@ def record_activity_event(event: ActivityEvent, *, in_event_id: UUID) -> None:
         entry.add_flags(detect_long_break(load_timeline(entry, until=event.at)))
         if is_running_backwards(event, entry=entry):
             entry.add_flags({Flag.EVENT_CONFLICT: None})
-    elif Flag.EVENT_CONFLICT not in entry.flags and is_contradicting_entry(
+    elif is_contradicting_entry(
         event, entry=entry, end=entry.end, previous_break_minutes=previous_break_minutes
     ):
         entry.add_flags({Flag.EVENT_CONFLICT: None})
-        notify_event_disagreement(entry)
+        # A phone's queued events arrive together, so they share one notification per revision.
+        unique_key = f"activity_conflict:{entry.id}:{entry.revisions.count()}"
+        notify_event_disagreement(entry, unique_key=unique_key)
     entry.save()
     publish_entry_changes([entry])

@@ -17,7 +17,13 @@ def get_entry_link(entry: TimeEntry) -> str:
 
 
 def notify_about_entry(
-    entry: TimeEntry, *, recipients: Iterable[User], kind: str, title: Promise, body: str | Promise
+    entry: TimeEntry,
+    *,
+    recipients: Iterable[User],
+    kind: str,
+    title: Promise,
+    body: str | Promise,
+    unique_key: str | None = None,
 ) -> None:
     create_notifications(
         NotificationDraft(
@@ -27,6 +33,7 @@ def notify_about_entry(
             body=body,
             params={"name": entry.user.name, "day": format_day(entry.work_date)},
             deep_link=get_entry_link(entry),
+            unique_key=unique_key,
         )
         for recipient in recipients
     )
@@ -45,7 +52,7 @@ def notify_clock_out_conflict(entry: TimeEntry) -> None:
     )
 
 
-def notify_event_disagreement(entry: TimeEntry) -> None:
+def notify_event_disagreement(entry: TimeEntry, *, unique_key: str | None = None) -> None:
     notify_about_entry(
         entry,
         recipients=get_site_admins(entry.site),
@@ -55,6 +62,7 @@ def notify_event_disagreement(entry: TimeEntry) -> None:
             "Their phone sent different times after the entry was closed. "
             "The hours have not changed."
         ),
+        unique_key=unique_key,
     )
 
 

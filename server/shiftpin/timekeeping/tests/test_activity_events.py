@@ -169,6 +169,17 @@ def test_late_break_before_recorded_break_flags_entry(phone):
     assert "event_conflict" in phone.get_entry()["flags"]
 
 
+def test_late_break_on_flagged_and_approved_entry_notifies_admins(phone, admin, admin_client):
+    phone.send_activity("work", "08:55")
+    entry_id = phone.clock_out("17:00").json()["time_entry_id"]
+    approved_entry = admin_client.post(f"/time-entries/{entry_id}/approve").json()
+
+    phone.take_break("12:00", "12:30")
+
+    assert "event_conflict" in approved_entry["flags"]
+    assert admin.notifications.get().kind == "entry_conflict"
+
+
 def test_late_switch_during_work_raises_no_conflict(phone, painting_task):
     phone.take_break("12:00", "12:30")
     phone.clock_out("17:00")
