@@ -11,7 +11,7 @@ from rest_framework.exceptions import ValidationError
 
 from shiftpin.companies.models import CompanyModel
 from shiftpin.media.fields import PHOTO_ERROR_MESSAGES
-from shiftpin.media.ownership import get_own_images
+from shiftpin.media.ownership import is_own_image
 from shiftpin.scheduling.models import Shift
 from shiftpin.sites.form_answers import validate_form_answers
 from shiftpin.sites.models import FormVersion, Job, JobTask
@@ -29,10 +29,13 @@ CLOCKABLE_SHIFTS = (
 )
 
 
-def get_referenced_record(records: QuerySet[ModelT], event: ClockEvent, field_name: str) -> ModelT:
+def get_referenced_record(
+    records: QuerySet[ModelT], event: ClockEvent, field_name: str, owner_field: str = "company_id"
+) -> ModelT:
+    """Return the record that `field_name` names, if its `owner_field` equals the event's."""
     record_id: UUID = getattr(event, field_name)
     try:
-        return records.get(id=record_id, company_id=event.company_id)
+        return records.get(id=record_id, **{owner_field: getattr(event, owner_field)})
     except ObjectDoesNotExist:
         raise ValidationError(
             {field_name: _("This item can't be found.")}, code="does_not_exist"
@@ -40,7 +43,7 @@ def get_referenced_record(records: QuerySet[ModelT], event: ClockEvent, field_na
 
 
 def validate_photo(event: ClockEvent) -> None:
-    if not get_own_images(event.user).filter(id=event.photo_id).exists():
+    if not is_own_image(user_id=event.user_id, media_id=event.photo_id):
         raise ValidationError(
             {"photo_id": PHOTO_ERROR_MESSAGES["does_not_exist"]}, code="does_not_exist"
         )
@@ -49,8 +52,7 @@ def validate_photo(event: ClockEvent) -> None:
 def resolve_site_and_job(in_event: ClockEvent) -> None:
     shift_job_id = None
     if in_event.shift_id:
-        own_shifts = CLOCKABLE_SHIFTS.filter(user_id=in_event.user_id)
-        shift = get_referenced_record(own_shifts, in_event, "shift_id")
+        shift = get_referenced_record(CLOCKABLE_SHIFTS, in_event, "shift_id", owner_field="user_id")
         in_event.site, shift_job_id = shift.site, shift.job_id
 
     # What the phone chose wins over the shift, which may have been edited while it was offline.

@@ -24,6 +24,8 @@ from shiftpin.timekeeping.models import (
     TimeEntryStatus,
 )
 
+COUNTED_ENTRIES = TimeEntry.objects.counted()
+
 
 def assess_clock_event(event: ClockEvent) -> None:
     """Set the geofence, distance_m, inside_fence and flags of an unsaved event."""
@@ -86,7 +88,7 @@ def accept_event(event: ClockEvent, entry: TimeEntry) -> None:
 
 
 def find_clock_in_refusal(event: ClockEvent) -> RefusalCode | None:
-    entries = TimeEntry.objects.counted().ending_after(user_id=event.user_id, instant=event.at)
+    entries = COUNTED_ENTRIES.ending_after(user_id=event.user_id, instant=event.at)
     intervals = list(entries.values_list("start", "end"))
     if any(end is None for _start, end in intervals):
         return RefusalCode.ALREADY_CLOCKED_IN
