@@ -126,6 +126,8 @@ export default defineConfig(
     {
         files: ['**/*.test.tsx'],
         extends: [testingLibrary.configs['flat/react']],
+        // In React Native Testing Library, fireEvent returns a promise.
+        rules: { 'testing-library/no-await-sync-events': 'off' },
     },
     {
         // Tests create their own accounts, and translations label password fields.
