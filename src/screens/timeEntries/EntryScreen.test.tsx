@@ -85,10 +85,10 @@ describe('evidence', () => {
                 .getAllByText(/^(Clocked|Break|Off site) /)
                 .flatMap((row) => row.children),
         ).toEqual([
-            'Clocked in 9:00 AM',
-            'Break 12:00 PM – 12:30 PM',
-            'Off site 2:20 PM – 2:45 PM',
-            'Clocked out 5:00 PM',
+            'Clocked in 9:00\u00a0AM',
+            'Break 12:00\u00a0PM – 12:30\u00a0PM',
+            'Off site 2:20\u00a0PM – 2:45\u00a0PM',
+            'Clocked out 5:00\u00a0PM',
         ])
     })
 
