@@ -5,6 +5,7 @@ from dataclasses import asdict
 from shiftpin.companies.users import lock_user
 from shiftpin.core.time import get_local_date
 from shiftpin.core.transactions import write_transaction
+from shiftpin.sites.models import FormFieldType
 from shiftpin.timekeeping.alerts import raise_outside_fence_alert
 from shiftpin.timekeeping.clock_out import apply_clock_out
 from shiftpin.timekeeping.flags import detect_location_flags, detect_timing_flags
@@ -19,6 +20,7 @@ from shiftpin.timekeeping.live_updates import publish_entry_changes, publish_ref
 from shiftpin.timekeeping.models import (
     ClockEvent,
     ClockEventType,
+    FormAnswerPhoto,
     RefusalCode,
     TimeEntry,
     TimeEntryStatus,
@@ -123,12 +125,23 @@ def evaluate_clock_event(event: ClockEvent) -> None:
         evaluate_clock_out(event)
 
 
+def link_answer_photos(event: ClockEvent) -> None:
+    FormAnswerPhoto.objects.bulk_create(
+        [
+            FormAnswerPhoto(clock_event=event, file_id=answer["value"], position=position)
+            for position, answer in enumerate(event.form_answers)
+            if answer["type"] == FormFieldType.PHOTO and answer["value"]
+        ]
+    )
+
+
 def record_clock_event(event: ClockEvent) -> None:
     """Store a new event. A refused one is stored too, with a refusal_code and no entry."""
     assess_clock_event(event)
     with write_transaction():
         lock_user(event.user_id)
         evaluate_clock_event(event)
+        link_answer_photos(event)
         if event.refusal_code == RefusalCode.CLOCK_IN_REFUSED:
             # An admin who dismissed the clock-in alone has not seen that work followed it.
             ClockEvent.objects.filter(out_events=event).update(dismissed=False)

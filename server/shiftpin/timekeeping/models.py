@@ -6,6 +6,7 @@ from django.db import models
 from django.db.models import F, Q
 
 from shiftpin.companies.models import CompanyModel, User
+from shiftpin.media.links import MediaLink
 from shiftpin.media.models import MediaFile
 from shiftpin.scheduling.models import Shift
 from shiftpin.sites.models import FormVersion, Job, JobTask, Site
@@ -188,6 +189,15 @@ class ClockEvent(FlaggedModel, JobAndTaskModel):
 
     def __str__(self) -> str:
         return f"Clock-{self.type} at {self.at}"
+
+
+class FormAnswerPhoto(MediaLink):
+    """Protects from deletion a photo that a clock event's form_answers names only by id."""
+
+    clock_event = models.ForeignKey(ClockEvent, models.PROTECT, related_name="+")
+
+    def __str__(self) -> str:
+        return str(self.file_id)
 
 
 class ActivityKind(models.TextChoices):

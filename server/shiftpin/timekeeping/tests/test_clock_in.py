@@ -4,7 +4,8 @@ import pytest
 from django.db.models import ManyToOneRel
 
 from shiftpin.companies.tests.clients import get_error
-from shiftpin.media.tests.factories import PdfFileFactory
+from shiftpin.media.deletion import delete_unused_file
+from shiftpin.media.tests.factories import MediaFileFactory, PdfFileFactory
 from shiftpin.scheduling.tests.factories import ShiftFactory
 from shiftpin.sites.tests.factories import (
     FormVersionFactory,
@@ -207,6 +208,19 @@ def test_answers_keep_labels_of_version_that_phone_showed(phone, company):
     assert event["form_answers"] == [
         {"key": "fit", "label": "Fit?", "type": "yes_no", "value": False}
     ]
+
+
+def test_photo_answer_is_not_deleted_as_unused(phone, company, employee, admin_client):
+    version = FormVersionFactory(
+        form__company=company, fields=[build_form_field(key="gear", type="photo")]
+    )
+    photo = MediaFileFactory(uploader=employee)
+    photo_url = f"/media/{photo.id}"
+    phone.clock_in(form_version_id=version.id, form_answers={"gear": str(photo.id)})
+
+    delete_unused_file(photo)
+
+    assert admin_client.get(photo_url).status_code == 200
 
 
 def test_missing_required_answer_is_refused(phone, company):
